@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { refusedAs, type ErrorCode } from './errors';
+
+/** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
+const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
+/** Text that a user typed: trimmed, and counted in characters rather than UTF-16 units. */
+export function typedText(min: number, max: number, wrongLength?: ErrorCode): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => !UNSTORABLE.test(text), refusedAs('invalid_text'))
+    .refine(
+      (text) => {
+        const { length } = [...text];
+        return length >= min && length <= max;
+      },
+      wrongLength ? refusedAs(wrongLength) : `must be ${min} to ${max} characters`,
+    );
+}
+
+/** A number in a query string. `z.coerce` would read an empty `lat=` as 0. */
+export function queryNumber(range: z.ZodNumber): z.ZodType<number, string> {
+  return z.string().trim().regex(DECIMAL, 'must be a number').transform(Number).pipe(range);
+}
+
+export const latSchema = z.number().min(-90).max(90);
+export const lngSchema = z.number().min(-180).max(180);
+export const bboxSchema = z.tuple([lngSchema, latSchema, lngSchema, latSchema]);
+
+export const LANGUAGES = ['en', 'de'] as const;
+export const languageSchema = z.enum(LANGUAGES);
+export type Language = z.infer<typeof languageSchema>;
+
+/** Refuses a query that has only one of `lat` and `lng`. */
+export function requireWholePosition(
+  { lat, lng }: { lat?: number; lng?: number },
+  context: z.RefinementCtx,
+): void {
+  if ((lat === undefined) === (lng === undefined)) return;
+  const missing = lat === undefined ? 'lat' : 'lng';
+  context.addIssue({ code: 'custom', path: [missing], message: 'lat and lng go together' });
+}

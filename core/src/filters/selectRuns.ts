@@ -1,0 +1,29 @@
+import type { FilterState } from './filterState';
+import { matchesCourse, type Course } from './matching';
+import { orderOf, sortedBy } from './ordering';
+
+export interface FilterableRun extends Course {
+  id: string;
+  isFavourite: boolean;
+  /** When it was run or, failing that, added; milliseconds since 1970. */
+  datedAt: number;
+  /** That moment's day on the runner's own calendar, as `2027-01-31`. */
+  localDay: string;
+}
+
+/** The runs that My Runs lists, in order. */
+export function selectRuns<Run extends FilterableRun>(
+  runs: readonly Run[],
+  filters: FilterState,
+): Run[] {
+  const { favouritesOnly, from, to, sort, order } = filters;
+  const matching = runs.filter(
+    (run) =>
+      (!favouritesOnly || run.isFavourite) &&
+      (!from || run.localDay >= from) &&
+      (!to || run.localDay <= to) &&
+      matchesCourse(run, filters),
+  );
+  const keyOf = (run: Run): number => (sort === 'distance' ? run.distanceM : run.datedAt);
+  return sortedBy(matching, keyOf, orderOf(sort, order));
+}

@@ -1,0 +1,51 @@
+import type { RoutePoint } from '../geo';
+
+/** A running workout as a watch or a file delivered it, before cleaning. */
+export interface Recording {
+  points: RoutePoint[];
+  /** The health store's id. A file has none. */
+  healthWorkoutId?: string;
+  title?: string;
+  /** Milliseconds since 1970. Defaults to the first point's time. */
+  startedAt?: number;
+  /** The local zone at the run, in minutes east of UTC. */
+  utcOffsetMin?: number;
+  /** Totals as the device stated them. */
+  distanceM?: number;
+  durationSec?: number;
+  elevationGainM?: number;
+}
+
+/** All that a list shows or compares of a run, so that its points can stay on disk. */
+export interface RunFacts {
+  healthWorkoutId: string | null;
+  /** Names the workout to the server, which refuses a second upload of it. */
+  workoutHash: string;
+  title: string | null;
+  startedAt: number | null;
+  utcOffsetMin: number | null;
+  distanceM: number;
+  durationSec: number | null;
+  elevationGainM: number | null;
+  isLoop: boolean;
+  pointCount: number;
+  /** See `encodePreview`. */
+  preview: string;
+}
+
+export type SkipReason = 'not_a_run' | 'no_route' | 'unreadable' | 'too_large';
+
+export interface ImportedRun {
+  status: 'imported';
+  facts: RunFacts;
+  points: RoutePoint[];
+}
+
+export interface SkippedRecording {
+  status: 'skipped';
+  reason: SkipReason;
+  /** English, and names the cause. */
+  message: string;
+}
+
+export type ImportOutcome = ImportedRun | SkippedRecording;

@@ -1,0 +1,30 @@
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** A text's words without case, accents or punctuation: the form in which searches compare them. */
+export function foldedWords(text: string): string[] {
+  const folded = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter);
+  return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Every word by which a text is found: "München" by "munchen" and by "muenchen". */
+export function findableWords(text: string): string[] {
+  const umlautsSpelledOut = text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+  return [...new Set([...foldedWords(text), ...foldedWords(umlautsSpelledOut)])];
+}

@@ -1,1 +1,5 @@
+export * from './finishRun';
+export * from './packing';
 export * from './recording';
+export * from './sameRun';
+export * from './skipping';

@@ -1,15 +1,26 @@
 import type { RoutePoint } from '../geo';
+import type { SkippedRecording } from './skipping';
+
+/** From when the timer was stopped to when it was started again, in milliseconds since 1970. */
+export interface Pause {
+  from: number;
+  to: number;
+}
 
 /** A running workout as a watch or a file delivered it, before cleaning. */
 export interface Recording {
   points: RoutePoint[];
   /** The health store's id. A file has none. */
   healthWorkoutId?: string;
+  /** The source names no sport, so only its speed tells whether this is a run. */
+  isSportUnknown?: boolean;
   title?: string;
   /** Milliseconds since 1970. Defaults to the first point's time. */
   startedAt?: number;
   /** The local zone at the run, in minutes east of UTC. */
   utcOffsetMin?: number;
+  /** Points inside a pause are dropped, and the next one gets `gap`. */
+  pauses?: Pause[];
   /** Totals as the device stated them. */
   distanceM?: number;
   durationSec?: number;
@@ -33,19 +44,10 @@ export interface RunFacts {
   preview: string;
 }
 
-export type SkipReason = 'not_a_run' | 'no_route' | 'unreadable' | 'too_large';
-
 export interface ImportedRun {
   status: 'imported';
   facts: RunFacts;
   points: RoutePoint[];
-}
-
-export interface SkippedRecording {
-  status: 'skipped';
-  reason: SkipReason;
-  /** English, and names the cause. */
-  message: string;
 }
 
 export type ImportOutcome = ImportedRun | SkippedRecording;

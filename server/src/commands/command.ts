@@ -1,0 +1,13 @@
+function explain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  const reason = error.message || (error as NodeJS.ErrnoException).code || error.name;
+  return error.cause ? `${reason}: ${explain(error.cause)}` : reason;
+}
+
+/** Runs a command, and ends the process with the reason rather than a stack when it fails. */
+export function runCommand(command: () => Promise<void>): void {
+  command().catch((error: unknown) => {
+    console.error(explain(error));
+    process.exit(1);
+  });
+}

@@ -1,0 +1,4 @@
+export * from './client';
+export * from './storage';
+export * from './testServer';
+export * from './uploads';

@@ -29,6 +29,13 @@ export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 export const bboxSchema = z.tuple([lngSchema, latSchema, lngSchema, latSchema]);
 
+export const bboxParameter = z
+  .string()
+  .transform((text) => text.split(','))
+  .pipe(z.array(queryNumber(z.number())).length(4, 'must be west,south,east,north'))
+  .transform((edges) => edges as z.input<typeof bboxSchema>)
+  .pipe(bboxSchema.refine(([, south, , north]) => south <= north, 'south must not exceed north'));
+
 export const LANGUAGES = ['en', 'de'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  bboxParameter,
   bboxSchema,
   languageSchema,
   latSchema,
@@ -32,6 +33,9 @@ export const placeSchema = z.object({
 export type Place = z.infer<typeof placeSchema>;
 
 export const placesSchema = z.object({ places: z.array(placeSchema) });
+
+export const placesInViewQuerySchema = z.object({ bbox: bboxParameter, lang });
+export type PlacesInViewQuery = z.infer<typeof placesInViewQuerySchema>;
 
 export const reverseQuerySchema = position.extend({ lang });
 export type ReverseQuery = z.infer<typeof reverseQuerySchema>;

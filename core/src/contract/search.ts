@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  bboxSchema,
+  bboxParameter,
   latSchema,
   lngSchema,
   queryNumber,
@@ -24,13 +24,6 @@ export type Order = (typeof ORDERS)[number];
 
 /** The sorts that can be reversed, each with the order that it has by default. */
 export const DEFAULT_ORDERS: Partial<Record<Sort, Order>> = { distance: 'asc', date: 'desc' };
-
-const bboxParameter = z
-  .string()
-  .transform((text) => text.split(','))
-  .pipe(z.array(queryNumber(z.number())).length(4, 'must be west,south,east,north'))
-  .transform((edges) => edges as z.input<typeof bboxSchema>)
-  .pipe(bboxSchema.refine(([, south, , north]) => south <= north, 'south must not exceed north'));
 
 const kilometres = z.number().min(0).max(20_000);
 

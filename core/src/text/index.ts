@@ -23,8 +23,12 @@ export function foldedWords(text: string): string[] {
   return folded.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** The text as it is typed without umlaut keys: "München" as "Muenchen". */
+export function spellOutUmlauts(text: string): string {
+  return text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+}
+
 /** Every word by which a text is found: "München" by "munchen" and by "muenchen". */
 export function findableWords(text: string): string[] {
-  const umlautsSpelledOut = text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
-  return [...new Set([...foldedWords(text), ...foldedWords(umlautsSpelledOut)])];
+  return [...new Set([...foldedWords(text), ...foldedWords(spellOutUmlauts(text))])];
 }

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, radius, space } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  selected?: boolean;
+  trailingIcon?: IconName;
+}
+
+export function Chip({ label, selected, trailingIcon, ...rest }: ChipProps): ReactElement {
+  return (
+    <Tappable {...rest}>
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Text variant="small" bold>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} />}
+      </View>
+    </Tappable>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface ChoiceProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Chips of which one is chosen. */
+export function ChipChoice<Value>(props: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+      {props.choices.map(({ value, label }) => (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          selected={value === props.value}
+          aria-checked={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.panel,
+  },
+  selected: { backgroundColor: colours.button, borderColor: colours.button },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,26 @@
+import { LANGUAGES, type Language, type User } from '@running-routes/core/contract';
+import { getLocales } from 'expo-localization';
+import { usePreferences } from '../stores/preferences';
+import { de } from './de';
+import { en, type Catalogue } from './en';
+
+export const CATALOGUES: Record<Language, Catalogue> = { en, de };
+
+function languageFor(locale: User['locale']): Language {
+  if (locale !== 'system') return locale;
+  const preferred = getLocales().map(({ languageCode }) => languageCode);
+  return preferred.find((code): code is Language => LANGUAGES.some((l) => l === code)) ?? 'en';
+}
+
+export function useActiveLanguage(): Language {
+  return languageFor(usePreferences((preferences) => preferences.locale));
+}
+
+export function useText(): Catalogue {
+  return CATALOGUES[useActiveLanguage()];
+}
+
+/** `useText` for code outside React. */
+export function currentText(): Catalogue {
+  return CATALOGUES[languageFor(usePreferences.getState().locale)];
+}

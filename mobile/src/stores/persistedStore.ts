@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { StorageError } from '../device/storageError';
+
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+  /**
+   * Changes the state at once, and resolves when the device has it. When the device refuses,
+   * the change is undone and this rejects with a `StorageError`.
+   */
+  save(change: Partial<State>): Promise<void>;
+};
+
+const loaders: (() => Promise<void> | void)[] = [];
+
+/** Reads every persisted store. Nothing may write to one before this has resolved. */
+export async function loadPersistedStores(): Promise<void> {
+  await Promise.all(loaders.map(async (load) => load()));
+}
+
+/** A zustand store of plain data in AsyncStorage. Change its shape with `version` and `migrate`. */
+export function persistedStore<State extends object>(
+  name: string,
+  initial: State,
+  upgrade: { version: number; migrate?: (stored: unknown, from: number) => State } = { version: 1 },
+): PersistedStore<State> {
+  const storage = createJSONStorage<State>(() => AsyncStorage);
+  const store = create<State>()(
+    persist(() => initial, { name, storage, skipHydration: true, ...upgrade }),
+  );
+  loaders.push(store.persist.rehydrate);
+
+  async function save(change: Partial<State>): Promise<void> {
+    const before = store.getState();
+    const written = store.setState(change);
+    const after = store.getState();
+    try {
+      await written;
+    } catch (cause) {
+      // The device still holds the earlier state, so it does not matter if this write fails too.
+      if (store.getState() === after) await Promise.allSettled([store.setState(before, true)]);
+      throw new StorageError(`Could not store ${name}`, { cause });
+    }
+  }
+  return Object.assign(store, { save });
+}

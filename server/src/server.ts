@@ -2,10 +2,12 @@ import type { AddressInfo } from 'node:net';
 import { codeSender } from './accounts/mail';
 import { buildApp } from './app';
 import { openEmbedded, openPostgres, type Database } from './database';
+import { searchRoutes } from './discover/searchRoutes';
 import { forgetExpired, maintainEmbedded } from './housekeeping';
 import { describeError } from './http/logging';
 import type { App } from './http/types';
 import { loadGazetteer } from './places/gazetteer';
+import { settleSamples } from './samples/samples';
 import type { Settings } from './settings';
 
 const QUERY_TIMEOUT_MS = 5000;
@@ -56,7 +58,8 @@ export async function startServer(settings: Settings): Promise<string> {
   const db = await openDatabase(settings);
   try {
     const gazetteer = await loadGazetteer();
-    const dependencies = { settings, db, gazetteer, sendCode: codeSender(settings) };
+    const dependencies = { settings, db, gazetteer, searchRoutes, sendCode: codeSender(settings) };
+    await settleSamples(dependencies);
     const app = await buildApp(dependencies);
     keepHouse(app, db, settings);
     await app.listen({ host: settings.HOST, port: settings.PORT });

@@ -1,2 +1,3 @@
+export * from './fixedRuns';
 export * from './random';
 export * from './sampleLine';

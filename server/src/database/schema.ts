@@ -56,6 +56,9 @@ export interface RoutesTable {
   east: number;
   north: number;
   preview: string;
+  /** A `tsvector` and a `box[]`, in their text forms. See `searchColumns`. */
+  words: string;
+  cover: string;
   /** How many gave one star, two stars, and so on. The next two columns sum it up for search. */
   starCounts: Generated<number[]>;
   ratingCount: Generated<number>;
@@ -110,7 +113,7 @@ export interface Tables {
   downloads: { routeId: string; userId: string };
   reports: ReportsTable;
   blocks: { userId: string; authorId: string };
-  /** One row. */
+  /** One row. Samples are barred from a database once production has used it. */
   installation: { samples: 'absent' | 'present' | 'barred' };
 }
 

@@ -6,7 +6,9 @@ import { spend } from '../accounts/quotas';
 import { countUploads } from '../accounts/users';
 import { inTransaction, runPrepared, type Database, type RoutesTable } from '../database';
 import type { Dependencies } from '../dependencies';
+import { searchColumns } from '../discover/searchColumns';
 import { Refusal } from '../http/refusal';
+import { isFixedRun, refuseWhereBarred } from '../samples/fixedRuns';
 import { packGeometry } from './geometry';
 import { selectRoutes, toSharedRoute } from './queries';
 
@@ -34,6 +36,7 @@ export function describeRoute(
     east,
     north,
     preview: encodePreview(points),
+    ...searchColumns({ title, placeName: placeName ?? null }, points),
   };
 }
 
@@ -60,9 +63,11 @@ export function uploadRoute(
   upload: RouteUpload,
 ): Promise<SharedRoute> {
   const id = randomUUID();
-  const route = { ...describeRoute(gazetteer, upload), id, ownerId };
+  const isSample = isFixedRun(upload.workoutHash);
+  const route = { ...describeRoute(gazetteer, upload), id, ownerId, isSample };
   const geometry = { geometryKey: id, points: packGeometry(upload.points) };
   return inTransaction(db, async (trx) => {
+    if (isSample) await refuseWhereBarred(trx);
     await countUploads(trx, ownerId, 1);
     await claimWorkout(trx, { ownerId, workoutHash: upload.workoutHash, routeId: id });
     await spend(trx, 'uploadsByUser', ownerId);

@@ -7,6 +7,7 @@ import { accountFor } from '../accounts/users';
 import { buildApp } from '../app';
 import type { Database } from '../database';
 import type { Dependencies } from '../dependencies';
+import { searchRoutes } from '../discover/searchRoutes';
 import type { App } from '../http/types';
 import type { Gazetteer } from '../places/gazetteer';
 import { readSettings, type Settings } from '../settings';
@@ -47,6 +48,7 @@ export async function buildTestServer(
     db,
     gazetteer: EVERYWHERE_IS_HAMBURG,
     sendCode: async (mail) => void mails.push(mail),
+    searchRoutes,
     ...overrides,
     settings,
   };

@@ -1,4 +1,5 @@
 export * from './finishRun';
+export * from './localTime';
 export * from './packing';
 export * from './recording';
 export * from './sameRun';

@@ -1,0 +1,3 @@
+export * from './readRuns';
+export { fileOf, type RecordingFile } from './streams';
+export * from './writeGpx';

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 /** What `app.config.ts` fixes at build time. */
 export interface AppSettings {
@@ -7,6 +8,11 @@ export interface AppSettings {
   /** Turns on the stand-ins: fixed runs and test purchases. */
   localMode: boolean;
   supportEmail?: string;
+  /** Crash reports are off without one. */
+  sentryDsn?: string;
 }
 
-export const config: AppSettings = { apiUrl: '', localMode: false, ...Constants.expoConfig?.extra };
+const built: AppSettings = { apiUrl: '', localMode: false, ...Constants.expoConfig?.extra };
+const isStoreBuild = Platform.OS !== 'web' && !__DEV__;
+
+export const config: AppSettings = { ...built, localMode: built.localMode && !isStoreBuild };

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { accountEndpoints } from './accounts/endpoints';
 import { signInEndpoints } from './accounts/signInEndpoints';
 import type { Dependencies } from './dependencies';
+import { discoverEndpoints } from './discover/endpoints';
 import { guardEndpoints } from './http/access';
 import { answerError } from './http/errors';
 import { acceptInput } from './http/input';
@@ -16,6 +17,8 @@ import { Refusal } from './http/refusal';
 import { NO_CONTENT, type App } from './http/types';
 import { serveWebBuild } from './http/webBuild';
 import { moderationEndpoints } from './moderation/endpoints';
+import { placeEndpoints } from './places/endpoints';
+import { purchaseEndpoints } from './purchases/endpoints';
 import { ratingEndpoints } from './ratings/endpoints';
 import { routeEndpoints } from './routes/endpoints';
 
@@ -71,8 +74,11 @@ export async function buildApp(dependencies: Dependencies): Promise<App> {
   signInEndpoints(app, dependencies);
   accountEndpoints(app, dependencies);
   routeEndpoints(app, dependencies);
+  discoverEndpoints(app, dependencies);
   ratingEndpoints(app, dependencies);
   moderationEndpoints(app, dependencies);
+  placeEndpoints(app, dependencies);
+  purchaseEndpoints(app, dependencies);
   if (settings.WEB_DIR) await serveWebBuild(app, settings.WEB_DIR);
   return app;
 }

@@ -1,5 +1,6 @@
 import type { SendCode } from './accounts/mail';
 import type { Database } from './database';
+import type { SearchRoutes } from './discover/searchRoutes';
 import type { Gazetteer } from './places/gazetteer';
 import type { Settings } from './settings';
 
@@ -9,4 +10,5 @@ export interface Dependencies {
   db: Database;
   gazetteer: Gazetteer;
   sendCode: SendCode;
+  searchRoutes: SearchRoutes;
 }

@@ -25,8 +25,11 @@ export function queryNumber(range: z.ZodNumber): z.ZodType<number, string> {
   return z.string().trim().regex(DECIMAL, 'must be a number').transform(Number).pipe(range);
 }
 
-export const latSchema = z.number().min(-90).max(90);
-export const lngSchema = z.number().min(-180).max(180);
+/** Less than a millimetre counts as none: PostgreSQL fails when squaring a number underflows. */
+const degrees = z.number().overwrite((value) => (Math.abs(value) < 1e-9 ? 0 : value));
+
+export const latSchema = degrees.min(-90).max(90);
+export const lngSchema = degrees.min(-180).max(180);
 export const bboxSchema = z.tuple([lngSchema, latSchema, lngSchema, latSchema]);
 
 export const bboxParameter = z

@@ -45,13 +45,16 @@ function inArea<Route extends SearchableRoute>(
   return routes.filter((route) => startsInView(route) || lineTouchesBbox(lineOf(route), area.bbox));
 }
 
-/** What a search answers, by brute force. This defines the result; the server's SQL is held to it. */
-export function selectRoutes<Route extends SearchableRoute>(
-  routes: readonly Route[],
-  search: RouteSearch,
-  lineOf: (route: Route) => readonly RoutePoint[],
-): { routes: (Route & Pick<RouteSummary, 'awayM'>)[]; more: boolean } {
-  const { origin } = search;
+export interface RankedRoutes<Route> {
+  routes: (Route & Pick<RouteSummary, 'awayM'>)[];
+  more: boolean;
+}
+
+/** Puts routes that match a search in its order, and cuts the list at the limit. */
+export function rankRoutes<Route extends SearchableRoute>(
+  matching: readonly Route[],
+  { origin, sort, order }: RouteSearch,
+): RankedRoutes<Route> {
   const awayM = (route: Route): number => (origin ? metresBetween(origin, startOf(route)) : 0);
   const sortKeys: Record<Sort, (route: Route) => number> = {
     nearest: awayM,
@@ -59,12 +62,20 @@ export function selectRoutes<Route extends SearchableRoute>(
     distance: (route) => route.distanceM,
     date: (route) => Date.parse(route.createdAt),
   };
-  const filtered = routes.filter((route) => matchesFilters(route, search));
-  const matching = inArea(filtered, search.area, lineOf);
   return {
-    routes: sortedBy(matching, sortKeys[search.sort], search.order)
+    routes: sortedBy(matching, sortKeys[sort], order)
       .slice(0, MAX_RESULTS)
       .map((route) => ({ ...route, awayM: origin && Math.round(awayM(route)) })),
     more: matching.length > MAX_RESULTS,
   };
+}
+
+/** What a search answers, by brute force. This defines the result; the server's SQL is held to it. */
+export function selectRoutes<Route extends SearchableRoute>(
+  routes: readonly Route[],
+  search: RouteSearch,
+  lineOf: (route: Route) => readonly RoutePoint[],
+): RankedRoutes<Route> {
+  const filtered = routes.filter((route) => matchesFilters(route, search));
+  return rankRoutes(inArea(filtered, search.area, lineOf), search);
 }

@@ -1,4 +1,10 @@
-import type { ReportReason, RouteStatus, User } from '@running-routes/core/contract';
+import type {
+  PurchaseStatus,
+  Receipt,
+  ReportReason,
+  RouteStatus,
+  User,
+} from '@running-routes/core/contract';
 import type { Generated, Kysely } from 'kysely';
 
 export interface UsersTable {
@@ -100,6 +106,27 @@ export interface ReportsTable {
   createdAt: Generated<Date>;
 }
 
+export interface PurchasesTable {
+  id: Generated<string>;
+  /** Null once the account is deleted, and for a refund of a purchase that nobody sent us. */
+  userId: string | null;
+  /** `local` marks a test purchase of local mode. */
+  store: Receipt['store'];
+  /** Apple's original transaction id, or Google's purchase token. */
+  providerRef: string;
+  status: PurchaseStatus;
+  /** When the purchase took its status, by the store's clock. */
+  statusAt: Date;
+  /** No money was paid: the buyer is a tester or a store's reviewer. */
+  isSandbox: Generated<boolean>;
+  /** Only Apple states the price. */
+  amountMinor: number | null;
+  currency: string | null;
+  /** When to try next to acknowledge it to Google. Null when there is no need. */
+  acknowledgeAt: Date | null;
+  createdAt: Generated<Date>;
+}
+
 /** Names are camelCase here and in result rows, and snake_case in SQL. */
 export interface Tables {
   users: UsersTable;
@@ -112,6 +139,8 @@ export interface Tables {
   ratings: RatingsTable;
   downloads: { routeId: string; userId: string };
   reports: ReportsTable;
+  purchases: PurchasesTable;
+  refundPolls: { store: 'google'; dueAt: Date };
   blocks: { userId: string; authorId: string };
   /** One row. Samples are barred from a database once production has used it. */
   installation: { samples: 'absent' | 'present' | 'barred' };

@@ -20,6 +20,7 @@ export const ADMIN_TOKEN = 'the-moderator-of-these-tests';
 const EVERYWHERE_IS_HAMBURG = {
   label: () => ({ placeName: 'Hamburg', countryCode: 'DE' }),
   search: () => [],
+  inView: () => [],
 } as unknown as Gazetteer;
 
 export type Overrides = Partial<Omit<Dependencies, 'settings'>> & { settings?: Partial<Settings> };
@@ -43,7 +44,7 @@ export async function buildTestServer(
   overrides: Overrides = {},
 ): Promise<TestServer> {
   const mails: CodeMail[] = [];
-  const settings = { ...readSettings('local', { ADMIN_TOKEN }), ...overrides.settings };
+  const settings = { ...readSettings('local', { ADMIN_TOKEN, LOG_LEVEL: 'error' }), ...overrides.settings };
   const dependencies: Dependencies = {
     db,
     gazetteer: EVERYWHERE_IS_HAMBURG,
@@ -78,6 +79,15 @@ export async function buildTestServer(
 export async function dataTables(db: Database): Promise<string[]> {
   const tables = await db.introspection.getTables();
   return tables.map(({ name }) => name).filter((name) => name !== 'installation');
+}
+
+/** All that is stored, table by table, in a form that can be compared. */
+export async function everyRow(db: Database): Promise<Record<string, string[]>> {
+  const tables = (await dataTables(db)).map(async (name) => {
+    const query = sql<{ row: string }>`select to_json(t)::text as row from ${sql.table(name)} t`;
+    return [name, (await query.execute(db)).rows.map(({ row }) => row).sort()];
+  });
+  return Object.fromEntries(await Promise.all(tables));
 }
 
 export async function emptyDatabase(db: Database): Promise<void> {

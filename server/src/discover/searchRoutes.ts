@@ -1,0 +1,44 @@
+import { MAX_RESULTS, type RouteResults } from '@running-routes/core/contract';
+import {
+  rankRoutes,
+  type RouteSearch,
+  type SearchableRoute,
+  type SearchArea,
+} from '@running-routes/core/filters';
+import { splitAtAntimeridian } from '@running-routes/core/geo';
+import type { Database } from '../database';
+import { allOf, matchesFilters, startsInBox, startsInCircle, type Sql } from './conditions';
+import { sortKey } from './keys';
+import { findNearest } from './nearest';
+import { findPassing } from './passing';
+import { walk, type Candidates } from './queries';
+import { chooseSource } from './shortlist';
+
+export type SearchRoutes = typeof searchRoutes;
+
+function startAreas(area: SearchArea): Sql[] {
+  if (area.kind === 'view') return splitAtAntimeridian(area.bbox).map(startsInBox);
+  return [area.kind === 'circle' ? startsInCircle(area.centre, area.radiusM) : allOf()];
+}
+
+function findStarting(candidates: Candidates, search: RouteSearch): Promise<SearchableRoute[]> {
+  const [areas, key] = [startAreas(search.area), sortKey(search)];
+  return search.sort === 'nearest' && search.origin
+    ? findNearest(candidates, areas, search.origin, key)
+    : walk(candidates, areas, key, MAX_RESULTS + 1);
+}
+
+/** Answers as `selectRoutes` in core would. docs/search.md explains how. */
+export async function searchRoutes(
+  db: Database,
+  search: RouteSearch,
+  blockedAuthorIds: readonly string[],
+): Promise<RouteResults> {
+  const { area, words } = search;
+  if (words?.length === 0) return { routes: [], more: false };
+  const source = await chooseSource(db, search);
+  const candidates = { db, source, filters: matchesFilters(search, blockedAuthorIds) };
+  const starting = await findStarting(candidates, search);
+  if (area.kind !== 'view' || starting.length >= MAX_RESULTS) return rankRoutes(starting, search);
+  return rankRoutes(await findPassing(candidates, area.bbox, sortKey(search)), search);
+}

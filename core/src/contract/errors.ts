@@ -24,6 +24,8 @@ export const ERROR_MESSAGES = {
   route_too_long: 'Route must be at most 100 km',
   too_few_points: 'Route must have at least 10 points',
   too_many_points: 'Route must have at most 2,000 points',
+  trimmed_too_short: 'The privacy trim leaves less than 0.5 km of this route',
+  trimmed_too_few_points: 'The privacy trim leaves fewer than 10 points of this route',
   duplicate_route: 'You have already uploaded this run',
   route_not_found: 'This route is no longer available',
   not_your_route: 'Only its author can delete a route',
@@ -37,6 +39,28 @@ export const ERROR_MESSAGES = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_MESSAGES;
+
+/** Every other code is a 422. */
+const STATUSES: Partial<Record<ErrorCode, number>> = {
+  invalid_json: 400,
+  signed_out: 401,
+  forbidden: 403,
+  not_your_route: 403,
+  own_route: 403,
+  discover_locked: 403,
+  not_found: 404,
+  route_not_found: 404,
+  duplicate_route: 409,
+  receipt_in_use: 409,
+  body_too_large: 413,
+  too_many_requests: 429,
+  internal_error: 500,
+  unavailable: 503,
+};
+
+export function errorStatus(code: ErrorCode): number {
+  return STATUSES[code] ?? 422;
+}
 
 export function isErrorCode(value: unknown): value is ErrorCode {
   return typeof value === 'string' && Object.hasOwn(ERROR_MESSAGES, value);

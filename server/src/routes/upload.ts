@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteUpload, SharedRoute } from '@running-routes/core/contract';
-import { ascentM, bboxOf, encodePreview, pathLengthM } from '@running-routes/core/geo';
+import { startOf } from '@running-routes/core/filters';
+import { measureRoute } from '@running-routes/core/sharing';
 import type { Insertable } from 'kysely';
 import { spend } from '../accounts/quotas';
 import { countUploads } from '../accounts/users';
@@ -12,30 +13,23 @@ import { isFixedRun, refuseWhereBarred } from '../samples/fixedRuns';
 import { packGeometry } from './geometry';
 import { selectRoutes, toSharedRoute } from './queries';
 
-/** Every figure comes from the published points alone; the uploader states none. */
 export function describeRoute(
   gazetteer: Pick<Dependencies['gazetteer'], 'label'>,
   { title, description, placeName, isLoop, points }: RouteUpload,
 ): Omit<Insertable<RoutesTable>, 'ownerId'> {
-  const [start] = points;
-  if (!start) throw new Refusal('too_few_points');
-  const [west, south, east, north] = bboxOf(points);
-  const ascent = ascentM(points);
+  const { bbox, ...figures } = measureRoute(points);
+  const [west, south, east, north] = bbox;
   return {
     title,
     description: description || null,
     placeName: placeName || null,
-    countryCode: gazetteer.label(start, 'en').countryCode,
-    distanceM: Math.round(pathLengthM(points)),
-    elevationGainM: ascent === null ? null : Math.round(ascent),
+    countryCode: gazetteer.label(startOf(figures), 'en').countryCode,
     isLoop,
-    startLat: start.lat,
-    startLng: start.lng,
+    ...figures,
     west,
     south,
     east,
     north,
-    preview: encodePreview(points),
     ...searchColumns({ title, placeName: placeName ?? null }, points),
   };
 }

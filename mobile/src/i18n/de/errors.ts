@@ -23,6 +23,8 @@ export const errors: Catalogue['errors'] = {
   route_too_long: 'Die Route darf höchstens 100 km lang sein',
   too_few_points: 'Die Route muss mindestens 10 Punkte haben',
   too_many_points: 'Die Route darf höchstens 2.000 Punkte haben',
+  trimmed_too_short: 'Ohne Start und Ziel bleiben weniger als 0,5 km dieser Route',
+  trimmed_too_few_points: 'Ohne Start und Ziel bleiben weniger als 10 Punkte dieser Route',
   duplicate_route: 'Diesen Lauf hast du schon hochgeladen',
   route_not_found: 'Diese Route ist nicht mehr verfügbar',
   not_your_route: 'Eine Route kann nur löschen, wer sie hochgeladen hat',

@@ -1,0 +1,4 @@
+export * from './defaultUpload';
+export * from './measureRoute';
+export * from './privacyTrim';
+export * from './publishLine';

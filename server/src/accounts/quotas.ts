@@ -11,6 +11,8 @@ export const QUOTAS = {
   codesFromNetwork: { limit: 200, per: '15 minutes' },
   triesFromNetwork: { limit: 400, per: '15 minutes' },
   uploadsByUser: { limit: 300, per: '1 day' },
+  // Each costs a call to Google, which limits those for the whole app.
+  playReceiptsByUser: { limit: 120, per: '1 hour' },
 } as const;
 
 export type Quota = keyof typeof QUOTAS;

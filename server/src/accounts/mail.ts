@@ -25,7 +25,7 @@ const WORDING: Record<Language, (code: string) => { subject: string; text: strin
     ].join('\n\n'),
   }),
   de: (code) => ({
-    subject: `${code} ist dein Code für Running Routes`,
+    subject: `${code} ist dein Running-Routes-Code`,
     text: [
       `Dein Anmeldecode lautet ${code}.`,
       `Er gilt einmal und für ${CODE_MINUTES} Minuten.`,

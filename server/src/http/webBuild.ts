@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { join, resolve, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import type { FastifyRequest } from 'fastify';
 import type { App } from './types';
 
 /** The map style and Sentry are on origins that the build names, so any may be fetched from. */
@@ -24,15 +23,18 @@ const CONTENT_SECURITY_POLICY = [
 /** Expo puts a hash of the content into these names. */
 const NEVER_CHANGES = /[-.][0-9a-f]{32}(@\dx)?\.\w+$/;
 
-/** Whether a browser is opening one of the app's screens, rather than asking for a file. */
-function wantsScreen({ headers, url }: FastifyRequest): boolean {
-  return !!headers.accept?.includes('text/html') && !/^[^?]*\.(js|css|json|png|ttf)\b/.test(url);
+/** Every file in the build, by its path in a URL. */
+function listFiles(root: string): Set<string> {
+  const paths = readdirSync(root, { recursive: true, encoding: 'utf8' });
+  const files = paths.filter((path) => statSync(join(root, path)).isFile());
+  return new Set(files.map((path) => path.replaceAll(sep, '/')));
 }
 
 /** Serves the exported browser build beside the API. */
 export async function serveWebBuild(app: App, directory: string): Promise<void> {
   const root = resolve(directory);
   if (!existsSync(join(root, 'index.html'))) throw new Error(`WEB_DIR has no index.html: ${root}`);
+  const files = listFiles(root);
   await app.register(fastifyStatic, { root, serve: false, cacheControl: false });
 
   app.get<{ Params: { '*': string } }>(
@@ -40,9 +42,9 @@ export async function serveWebBuild(app: App, directory: string): Promise<void> 
     { config: { access: 'public' }, schema: { hide: true } },
     (request, reply) => {
       const path = request.params['*'];
-      const isFile = path !== '' && existsSync(join(root, path));
-      if (!isFile && path !== '' && !wantsScreen(request)) return reply.callNotFound();
-      const file = isFile ? path : 'index.html';
+      const opensScreen = path === '' || request.headers.accept?.includes('text/html');
+      if (!files.has(path) && !opensScreen) return reply.callNotFound();
+      const file = files.has(path) ? path : 'index.html';
       return reply
         .header('content-security-policy', CONTENT_SECURITY_POLICY)
         .header(

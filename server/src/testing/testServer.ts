@@ -44,7 +44,10 @@ export async function buildTestServer(
   overrides: Overrides = {},
 ): Promise<TestServer> {
   const mails: CodeMail[] = [];
-  const settings = { ...readSettings('local', { ADMIN_TOKEN, LOG_LEVEL: 'error' }), ...overrides.settings };
+  const settings = {
+    ...readSettings('local', { ADMIN_TOKEN, LOG_LEVEL: 'error' }),
+    ...overrides.settings,
+  };
   const dependencies: Dependencies = {
     db,
     gazetteer: EVERYWHERE_IS_HAMBURG,

@@ -4,7 +4,6 @@ import { orderOf, sortedBy } from './ordering';
 
 export interface FilterableRun extends Course {
   id: string;
-  isFavourite: boolean;
   /** When it was run or, failing that, added; milliseconds since 1970. */
   datedAt: number;
   /** That moment's day on the runner's own calendar, as `2027-01-31`. */
@@ -15,11 +14,12 @@ export interface FilterableRun extends Course {
 export function selectRuns<Run extends FilterableRun>(
   runs: readonly Run[],
   filters: FilterState,
+  favouriteIds: ReadonlySet<string>,
 ): Run[] {
   const { favouritesOnly, from, to, sort, order } = filters;
   const matching = runs.filter(
     (run) =>
-      (!favouritesOnly || run.isFavourite) &&
+      (!favouritesOnly || favouriteIds.has(run.id)) &&
       (!from || run.localDay >= from) &&
       (!to || run.localDay <= to) &&
       matchesCourse(run, filters),

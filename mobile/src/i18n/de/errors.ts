@@ -39,5 +39,7 @@ export const errors: Catalogue['errors'] = {
   unreachable: 'Server nicht erreichbar, versuche es noch einmal',
   storage_failed:
     'Speichern auf diesem Gerät fehlgeschlagen. Schaffe Platz und versuche es erneut.',
+  runs_unreadable: 'Die Läufe auf diesem Gerät lassen sich nicht lesen',
+  run_damaged: 'Die gespeicherte Route dieses Laufs ist beschädigt',
   unexpected: 'Etwas ist schiefgegangen, versuche es noch einmal',
 };

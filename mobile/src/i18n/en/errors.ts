@@ -5,5 +5,7 @@ export const errors = {
   ...(ERROR_MESSAGES as Record<ErrorCode, string>),
   unreachable: "Can't reach server, try again",
   storage_failed: "Couldn't save to this device. Free some space and try again.",
+  runs_unreadable: "Couldn't read the runs on this device",
+  run_damaged: "This run's stored route is damaged",
   unexpected: 'Something went wrong, try again',
 };

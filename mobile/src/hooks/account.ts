@@ -1,12 +1,9 @@
-import type {
-  CodeRequest,
-  ProfileChange,
-  SignInRequest,
-  User,
-} from '@running-routes/core/contract';
+import type { ProfileChange, SignInRequest, User } from '@running-routes/core/contract';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../api';
+import { showToast } from '../components/ui';
+import { currentText, useActiveLanguage } from '../i18n';
 import { usePreferences, type Preferences } from '../stores/preferences';
 import { beginSession, endSession, rememberUser, useSession } from '../stores/session';
 
@@ -34,9 +31,10 @@ export function useAccountRefresh(): void {
   useQuery({ queryKey: accountKeys.me, queryFn: refreshAccount });
 }
 
-export function useCodeRequest(): UseMutationResult<void, Error, CodeRequest> {
+export function useCodeRequest(): UseMutationResult<void, Error, string> {
+  const lang = useActiveLanguage();
   return useMutation({
-    mutationFn: (request: CodeRequest) => api.accounts.requestCode(request),
+    mutationFn: (email: string) => api.accounts.requestCode({ email, lang }),
     meta: { showsOwnError: true },
   });
 }
@@ -46,9 +44,13 @@ async function changeProfile(change: ProfileChange): Promise<void> {
 }
 
 /** Preferences apply on this device even offline; the account's copy is for the next device. */
-export async function changePreferences(change: Partial<Preferences>): Promise<void> {
+async function changePreferences(change: Partial<Preferences>): Promise<void> {
   await usePreferences.save(change);
   if (useSession.getState().session) await Promise.allSettled([changeProfile(change)]);
+}
+
+export function usePreferenceChange(): UseMutationResult<void, Error, Partial<Preferences>> {
+  return useMutation({ mutationFn: changePreferences });
 }
 
 async function signIn(request: SignInRequest): Promise<void> {
@@ -74,6 +76,12 @@ export async function signOut(): Promise<void> {
   await Promise.allSettled([api.accounts.signOut(), endSession()]);
 }
 
+async function deleteAccount(): Promise<void> {
+  await api.accounts.deleteAccount();
+  await endSession();
+  showToast({ message: currentText().settings.accountDeleted });
+}
+
 export function useAccountDeletion(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: () => api.accounts.deleteAccount(), onSuccess: endSession });
+  return useMutation({ mutationFn: deleteAccount });
 }

@@ -12,6 +12,8 @@ import { CATALOGUES, useActiveLanguage } from './language';
 export interface Figures {
   units: Units;
   number(value: number, decimals?: number): string;
+  /** "7.5" or "10": a distance as someone would type it. */
+  bareDistance(metres: number): string;
   /** "5.24 km" */
   distance(metres: number, decimals?: number): string;
   /** "48 m" or "157 ft" */
@@ -46,6 +48,7 @@ export function figuresFor(language: Language, units: Units): Figures {
   return {
     units,
     number,
+    bareDistance: (metres) => number(metresToUnits(metres, units), 2).replace(/\D?0*$/, ''),
     distance: (metres, decimals = 2) =>
       `${number(metresToUnits(metres, units), decimals)} ${units}`,
     height: (metres) => {

@@ -29,6 +29,11 @@ export interface Choice<Value> {
   label: string;
 }
 
+/** One choice for each key of a catalogue's labels, in their order. */
+export function choicesFrom<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
 export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string;

@@ -4,6 +4,7 @@ export * from './Button';
 export * from './ButtonPair';
 export * from './Card';
 export * from './Chip';
+export * from './ChoiceDialog';
 export * from './confirm';
 export * from './DetailPage';
 export * from './Dialog';

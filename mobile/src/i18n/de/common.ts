@@ -12,6 +12,7 @@ export const common: Catalogue['common'] = {
   couldNotLoad: 'Laden fehlgeschlagen',
   offline: 'Du bist offline',
   sample: 'Beispiel',
+  advertisement: 'Werbung',
   distance: 'Distanz',
   elevationGain: 'Anstieg',
   loop: 'Rundkurs',

@@ -1,8 +1,26 @@
 import type { Catalogue } from '../en';
 import { common } from './common';
+import { discover } from './discover';
 import { errors } from './errors';
+import { ratings, reports, sharedRoute } from './sharedRoute';
+import { filters } from './filters';
+import { map } from './map';
+import { fileImport } from './fileImport';
+import { runs } from './runs';
+import { settings } from './settings';
+import { signIn } from './signIn';
 
 export const de: Catalogue = {
   common,
+  discover,
   errors,
+  sharedRoute,
+  ratings,
+  reports,
+  filters,
+  map,
+  fileImport,
+  runs,
+  settings,
+  signIn,
 };

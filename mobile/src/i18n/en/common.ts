@@ -10,6 +10,7 @@ export const common = {
   couldNotLoad: "Couldn't load this",
   offline: "You're offline",
   sample: 'Sample',
+  advertisement: 'Advertisement',
   distance: 'Distance',
   elevationGain: 'Elevation gain',
   loop: 'Loop',

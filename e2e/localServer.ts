@@ -1,0 +1,55 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { ROOT } from '../scripts/run.js';
+
+export interface LocalServer {
+  url: string;
+  /** Stops it and starts it again, on the same port and data. */
+  restart(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+async function launch(settings: Record<string, string>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/commands/local.ts'], {
+    cwd: ROOT,
+    env: { ...process.env, DATABASE_URL: undefined, ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', (output) => {
+      const printed = /http:\/\/[\w.]+:\d+/.exec(String(output));
+      if (printed) resolve(printed[0]);
+    });
+    void exited.then(([code]) => reject(new Error(`The server exited with ${code}`)));
+  });
+  const stop = async () => {
+    child.kill();
+    await exited;
+  };
+  return { url, stop };
+}
+
+/** The real server in local mode, as its own process with an empty database and a free port. */
+export async function startLocalServer(
+  settings: Record<string, string> = {},
+): Promise<LocalServer> {
+  const folder = await mkdtemp(join(tmpdir(), 'running-routes-'));
+  const withData = { DATA_DIR: join(folder, 'data'), ...settings };
+  let running = await launch({ ...withData, PORT: '0' });
+  const { url } = running;
+  return {
+    url,
+    async restart() {
+      await running.stop();
+      running = await launch({ ...withData, PORT: new URL(url).port });
+    },
+    async stop() {
+      await running.stop();
+      await rm(folder, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { activeFilters, type FilterState } from '@running-routes/core/filters';
+import type { ReactElement } from 'react';
+import { useText } from '../../i18n';
+import { setFilters, useFilters, type FilterTab } from '../../stores/filters';
+import { IconButton } from '../ui';
+import { FilterSheet, type Matches } from './FilterSheet';
+
+interface Props {
+  tab: FilterTab;
+  /** Null while the sheet is closed. The screen holds it, since only it can count the matches. */
+  draft: FilterState | null;
+  onDraftChange: (draft: FilterState | null) => void;
+  matches: Matches | undefined;
+}
+
+/** The filter button, with its count of active filters, and the sheet that it opens. */
+export function FilterControl({ tab, draft, onDraftChange, matches }: Props): ReactElement {
+  const text = useText();
+  const filters = useFilters(tab);
+  const { length: active } = activeFilters(filters);
+  return (
+    <>
+      <IconButton
+        icon="options-outline"
+        label={text.filters.open(active)}
+        shape={tab === 'discover' ? 'tile' : 'round'}
+        count={active}
+        onPress={() => onDraftChange(filters)}
+      />
+      {draft && (
+        <FilterSheet
+          tab={tab}
+          draft={draft}
+          matches={matches}
+          onChange={onDraftChange}
+          onApply={() => {
+            setFilters(tab, draft);
+            onDraftChange(null);
+          }}
+          onClose={() => onDraftChange(null)}
+        />
+      )}
+    </>
+  );
+}

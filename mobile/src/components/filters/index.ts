@@ -1,0 +1,4 @@
+export * from './FilterChips';
+export * from './FilterControl';
+export * from './NoMatchesPanel';
+export * from './SortMenu';

@@ -1,0 +1,3 @@
+export function useDocumentLanguage(): void {
+  // Only a browser has a document to label.
+}

@@ -1,0 +1,53 @@
+import type { Catalogue } from '../en';
+import { counted } from '../plural';
+
+export const filters: Catalogue['filters'] = {
+  open: (active) => (active ? `Filter, ${active} aktiv` : 'Filter'),
+  title: { runs: 'Läufe filtern', discover: 'Routen filtern' },
+  presetsLabel: 'Übliche Distanzen',
+  presets: {
+    km: { short: 'Etwa 5 km', medium: 'Etwa 10 km', halfMarathon: 'Halbmarathon' },
+    mi: { short: 'Etwa 3 mi', medium: 'Etwa 6 mi', halfMarathon: 'Halbmarathon' },
+  },
+  bounds: {
+    minM: { label: 'Mindestdistanz', short: 'min.' },
+    maxM: { label: 'Höchstdistanz', short: 'max.' },
+  },
+  notADistance: 'Gib eine Zahl unter 1000 ein, etwa 7,5',
+  minAboveMax: 'Das Minimum liegt über dem Maximum',
+  atLeast: (distance) => `Ab ${distance}`,
+  atMost: (distance) => `Bis ${distance}`,
+  minRating: 'Mindestbewertung',
+  starsAndUp: (stars) => `Mindestens ${counted(stars, 'Stern', 'Sterne')}`,
+  ratingChip: (stars) => (stars < 5 ? `Ab ${stars}★` : '5★'),
+  terrain: 'Gelände',
+  any: 'Egal',
+  terrains: { flat: 'Flach', rolling: 'Wellig', hilly: 'Hügelig' },
+  loopsOnly: 'Nur Rundkurse',
+  favouritesOnly: 'Nur Favoriten',
+  favourites: 'Favoriten',
+  dates: 'Datum',
+  from: 'Von',
+  to: 'Bis',
+  since: (day) => `Seit ${day}`,
+  until: (day) => `Bis ${day}`,
+  fromAfterTo: 'Der erste Tag liegt nach dem letzten',
+  sortBy: 'Sortierung',
+  sortings: {
+    nearest: 'Nächstgelegene',
+    bestRated: 'Bestbewertete',
+    shortest: 'Kürzeste',
+    longest: 'Längste',
+    newest: 'Neueste',
+    oldest: 'Älteste',
+  },
+  reset: 'Zurücksetzen',
+  apply: 'Anwenden',
+  remove: (filter) => `Filter entfernen: ${filter}`,
+  noMatches: {
+    runs: 'Kein Lauf passt zu deinen Filtern',
+    discover: 'Hier passt keine Route zu deinen Filtern',
+  },
+  noMatchesHint: 'Entferne einen Filter oder lösche alle.',
+  clear: 'Filter löschen',
+};

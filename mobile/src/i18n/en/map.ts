@@ -1,0 +1,6 @@
+export const map = {
+  ofRoute: 'Map of the route',
+  enlarge: 'Open the map full screen',
+  start: 'Start',
+  finish: 'Finish',
+};

@@ -1,0 +1,40 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useText } from '../i18n';
+import { SignInScreen } from '../screens/signedOut/SignInScreen';
+import { useSession } from '../stores/session';
+import { colours } from '../theme';
+import { linking } from './linking';
+import type { StackParams } from './screenParams';
+import { SignedInEffects } from './SignedInEffects';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const theme: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colours.page } };
+
+const signedOutScreens = <Stack.Screen name="SignIn" component={SignInScreen} />;
+
+const signedInScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={Tabs} />
+  </>
+);
+
+export function RootNavigator(): ReactElement {
+  const userId = useSession(({ session }) => session?.user.id);
+  const { appName } = useText().common;
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => appName }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {userId ? signedInScreens : signedOutScreens}
+      </Stack.Navigator>
+      {userId && <SignedInEffects key={userId} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,13 @@
+// Exports the browser build. Usage: node scripts/build-web.js [OUT_DIR]
+// It has the local stand-ins unless LOCAL_MODE=off.
+import { join, resolve } from 'node:path';
+import { ROOT } from './run.js';
+import { exportApp } from './exportApp.js';
+import { copyMapFiles } from './mapFiles.js';
+
+const outDir = resolve(process.argv[2] ?? join(ROOT, 'mobile/dist/web'));
+
+exportApp(['--platform=web', `--output-dir=${outDir}`], {
+  LOCAL_MODE: process.env.LOCAL_MODE ?? 'on',
+});
+copyMapFiles(outDir);

@@ -1,7 +1,9 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useHasAskedForWorkouts } from '../hooks/workoutSync';
 import { useText } from '../i18n';
+import { HealthPermissionScreen } from '../screens/signedIn/HealthPermissionScreen';
 import { SignInScreen } from '../screens/signedOut/SignInScreen';
 import { useSession } from '../stores/session';
 import { colours } from '../theme';
@@ -16,6 +18,10 @@ const theme: Theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: 
 
 const signedOutScreens = <Stack.Screen name="SignIn" component={SignInScreen} />;
 
+const permissionScreen = (
+  <Stack.Screen name="HealthPermission" component={HealthPermissionScreen} />
+);
+
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={Tabs} />
@@ -24,6 +30,7 @@ const signedInScreens = (
 
 export function RootNavigator(): ReactElement {
   const userId = useSession(({ session }) => session?.user.id);
+  const ownScreens = useHasAskedForWorkouts() ? signedInScreens : permissionScreen;
   const { appName } = useText().common;
   return (
     <NavigationContainer
@@ -32,7 +39,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ formatter: () => appName }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {userId ? signedInScreens : signedOutScreens}
+        {userId ? ownScreens : signedOutScreens}
       </Stack.Navigator>
       {userId && <SignedInEffects key={userId} />}
     </NavigationContainer>

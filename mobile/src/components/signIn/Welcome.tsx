@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import logo from '../../../assets/splash-icon.png';
 import { useText } from '../../i18n';
-import { colours, space } from '../../theme';
-import { Icon, Text } from '../ui';
+import { space } from '../../theme';
+import { Point, Text } from '../ui';
 
 const PITCH = [
   ['watch', 'watch-outline'],
@@ -22,10 +22,9 @@ export function Welcome({ withPitch }: { withPitch: boolean }): ReactElement {
       </Text>
       {withPitch &&
         PITCH.map(([point, icon]) => (
-          <View key={point} style={styles.point}>
-            <Icon name={icon} size={24} colour={colours.link} />
-            <Text colour={colours.mutedText}>{text.signIn.pitch[point]}</Text>
-          </View>
+          <Point key={point} icon={icon}>
+            {text.signIn.pitch[point]}
+          </Point>
         ))}
     </View>
   );
@@ -34,5 +33,4 @@ export function Welcome({ withPitch }: { withPitch: boolean }): ReactElement {
 const styles = StyleSheet.create({
   welcome: { gap: space.md },
   logo: { width: 132, height: 132, alignSelf: 'center' },
-  point: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

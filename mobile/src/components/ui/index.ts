@@ -17,6 +17,7 @@ export * from './Input';
 export * from './MessagePanel';
 export * from './Notice';
 export * from './Panel';
+export * from './Point';
 export * from './Select';
 export * from './Sheet';
 export * from './SheetHandle';

@@ -9,6 +9,7 @@ import { fileImport } from './fileImport';
 import { runs } from './runs';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { workouts } from './workouts';
 
 export const de: Catalogue = {
   common,
@@ -23,4 +24,5 @@ export const de: Catalogue = {
   runs,
   settings,
   signIn,
+  workouts,
 };

@@ -8,6 +8,7 @@ import { fileImport } from './fileImport';
 import { runs } from './runs';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { workouts } from './workouts';
 
 export const en = {
   common,
@@ -22,6 +23,7 @@ export const en = {
   runs,
   settings,
   signIn,
+  workouts,
 };
 
 /** English defines the keys; every other language must match it. */

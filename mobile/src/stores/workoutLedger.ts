@@ -1,0 +1,27 @@
+import type { Workout, WorkoutAccess } from '../device/workouts/workoutSource';
+import { persistedStore } from './persistedStore';
+
+export type WaitReason = 'no_route' | 'consent_needed' | 'failed';
+
+export interface WaitingWorkout {
+  workout: Workout;
+  reason: WaitReason;
+}
+
+interface WorkoutLedger {
+  /** As last seen, so that a launch need not wait for the health store. */
+  access: WorkoutAccess | 'unasked';
+  /** Every workout before it has been imported, or is in `waiting`. */
+  cursor: string | null;
+  waiting: WaitingWorkout[];
+  /** The watch's runs on the device after the last import. Fewer now means that one was lost. */
+  storedCount: number;
+}
+
+/** How far the import from the watch has got. Like the runs, it belongs to the device. */
+export const useWorkoutLedger = persistedStore<WorkoutLedger>('workouts', {
+  access: 'unasked',
+  cursor: null,
+  waiting: [],
+  storedCount: 0,
+});

@@ -1,16 +1,46 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { ascentM, encodePreview, endsWhereItStarts, pathLengthM } from '../geo';
+import { encodePreview, endsWhereItStarts, type RoutePoint } from '../geo';
+import { cleanPoints } from './clean';
 import { packPoints } from './packing';
 import type { ImportOutcome, Recording } from './recording';
-import { skipped } from './skipping';
+import { recordKmPerHour } from './runnersSpeed';
+import { IMPORT_LIMITS, skipped } from './skipping';
+import { measure, totalsOf } from './totals';
 
-/** Cleans a recording and works out all that the app stores of it. */
+/** A clock that was never set counts from 1970 or, in FIT, from 1989. */
+const EARLIEST_START = Date.UTC(1995, 0);
+const LONGEST_TITLE = 120;
+const KM_PER_HOUR = 3.6;
+
+function startOf({ startedAt }: Recording, points: readonly RoutePoint[]): number | null {
+  const firstTime = points.find(({ t }) => t !== undefined)?.t;
+  return [startedAt, firstTime].find((time = 0) => time >= EARLIEST_START) ?? null;
+}
+
+function titleOf({ title = '' }: Recording): string | null {
+  const oneLine = title
+    .slice(0, 10 * LONGEST_TITLE)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+  return [...oneLine].slice(0, LONGEST_TITLE).join('') || null;
+}
+
+/** Cleans a recording, and works out all that the app stores of it. */
 export function finishRun(recording: Recording): ImportOutcome {
-  const { healthWorkoutId } = recording;
-  const points = recording.points.filter(({ lat, lng }) => lat !== 0 || lng !== 0);
+  if (recording.points.length > IMPORT_LIMITS.points) {
+    return skipped({ kind: 'over_limit', limit: 'points' });
+  }
+  const points = cleanPoints(recording);
   if (points.length < 2) return skipped({ kind: 'no_gps' });
-  const [start, end] = [points[0]?.t, points.at(-1)?.t];
+
+  const measured = measure(points);
+  const kmPerHour = measured.movingMetresPerSec * KM_PER_HOUR;
+  if (recording.isSportUnknown && kmPerHour > recordKmPerHour(measured.distanceM)) {
+    return skipped({ kind: 'too_fast', kmPerHour: Math.round(kmPerHour) });
+  }
+
+  const { healthWorkoutId } = recording;
   const identity = healthWorkoutId ? utf8ToBytes(healthWorkoutId) : packPoints(points);
   return {
     status: 'imported',
@@ -18,13 +48,10 @@ export function finishRun(recording: Recording): ImportOutcome {
     facts: {
       healthWorkoutId: healthWorkoutId ?? null,
       workoutHash: bytesToHex(sha256(identity)),
-      title: recording.title ?? null,
-      startedAt: recording.startedAt ?? start ?? null,
+      title: titleOf(recording),
+      startedAt: startOf(recording, points),
       utcOffsetMin: recording.utcOffsetMin ?? null,
-      distanceM: recording.distanceM || pathLengthM(points),
-      durationSec:
-        recording.durationSec || (start && end ? Math.round((end - start) / 1000) : null),
-      elevationGainM: recording.elevationGainM ?? ascentM(points),
+      ...totalsOf(recording, points, measured),
       isLoop: endsWhereItStarts(points),
       pointCount: points.length,
       preview: encodePreview(points),

@@ -60,16 +60,23 @@ function unprivilegedUser(): { uid: number; gid: number } | undefined {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** `parameters` are PostgreSQL's own, such as `{ shared_buffers: '1GB' }`. */
-export async function startCluster(parameters: Record<string, string> = {}): Promise<Cluster> {
+/**
+ * `parameters` are PostgreSQL's own, such as `{ shared_buffers: '1GB' }`. A `directory` that
+ * already holds a cluster is started as it is.
+ */
+export async function startCluster(
+  parameters: Record<string, string> = {},
+  directory = mkdtempSync(join(tmpdir(), 'running-routes-postgres-')),
+): Promise<Cluster> {
   const binaries = findPostgresBinaries();
   if (!binaries) throw new Error('PostgreSQL is not installed: found no initdb');
-  const directory = mkdtempSync(join(tmpdir(), 'running-routes-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(directory, user.uid, user.gid);
   const options = { ...user, cwd: directory, env: { ...process.env, LC_ALL: 'C' } };
   const initOptions = ['-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-sync'];
-  execFileSync(join(binaries, 'initdb'), ['-D', directory, ...initOptions], options);
+  if (!existsSync(join(directory, 'PG_VERSION'))) {
+    execFileSync(join(binaries, 'initdb'), ['-D', directory, ...initOptions], options);
+  }
 
   const port = await freePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;

@@ -52,8 +52,9 @@ export function trimEnds(points: readonly RoutePoint[], shift: SecretShift): Tri
     centre: moveBy(end, shift),
     radiusM: CIRCLE_RADIUS_M,
   }));
-  const isCut = points.map((point) =>
-    circles.some(({ centre, radiusM }) => metresBetween(centre, point) <= radiusM),
+  // Asked this way round, a centre that is not a number hides everything rather than nothing.
+  const isCut = points.map(
+    (point) => !circles.every(({ centre, radiusM }) => metresBetween(centre, point) > radiusM),
   );
   const hidden = points.flatMap((point, index) => {
     if (isCut[index] || isCut[index - 1]) return [point];

@@ -1,11 +1,15 @@
-import type { Catalogue } from './en';
+import { en, type Catalogue } from './en';
 import { currentText } from './language';
 
 export type FailureCode = keyof Catalogue['errors'];
 
+export function failureCode(error: unknown): FailureCode {
+  const code = (error as { code?: unknown } | null | undefined)?.code;
+  const isKnown = typeof code === 'string' && Object.hasOwn(en.errors, code);
+  return isKnown ? (code as FailureCode) : 'unexpected';
+}
+
 /** Words anything that was thrown, by its `code`. */
 export function failureMessage(error: unknown, text: Catalogue = currentText()): string {
-  const code = (error as { code?: unknown } | null | undefined)?.code;
-  const isKnown = typeof code === 'string' && Object.hasOwn(text.errors, code);
-  return text.errors[isKnown ? (code as FailureCode) : 'unexpected'];
+  return text.errors[failureCode(error)];
 }

@@ -1,4 +1,4 @@
 export type { Catalogue } from './en';
-export { failureMessage, type FailureCode } from './failureMessage';
+export { failureCode, failureMessage, type FailureCode } from './failureMessage';
 export { useFigures, type Figures } from './figures';
 export { currentText, useActiveLanguage, useText } from './language';

@@ -41,5 +41,7 @@ export const errors: Catalogue['errors'] = {
     'Speichern auf diesem Gerät fehlgeschlagen. Schaffe Platz und versuche es erneut.',
   runs_unreadable: 'Die Läufe auf diesem Gerät lassen sich nicht lesen',
   run_damaged: 'Die gespeicherte Route dieses Laufs ist beschädigt',
+  route_was_removed:
+    'Dieser Lauf wurde nach Meldungen entfernt und lässt sich nicht erneut hochladen',
   unexpected: 'Etwas ist schiefgegangen, versuche es noch einmal',
 };

@@ -7,5 +7,6 @@ export const errors = {
   storage_failed: "Couldn't save to this device. Free some space and try again.",
   runs_unreadable: "Couldn't read the runs on this device",
   run_damaged: "This run's stored route is damaged",
+  route_was_removed: 'This run was removed after reports, and cannot be uploaded again',
   unexpected: 'Something went wrong, try again',
 };

@@ -1,0 +1,47 @@
+import type { Catalogue } from '../en';
+
+export const uploads: Catalogue['uploads'] = {
+  formTitle: 'Route hochladen',
+  upload: 'Hochladen',
+  hideEnds: 'Start und Ziel verbergen',
+  hiddenHint: (distance) => `Jeweils mindestens 100 m. Andere sehen ${distance}.`,
+  shownHint: (distance) => `Andere sehen die ganzen ${distance}.`,
+  shownWarning:
+    'Alle sehen genau, wo du gestartet und angekommen bist. Ist das dein Zuhause, sehen sie, wo du wohnst.',
+  title: 'Titel',
+  titleExample: 'Gib der Route einen Namen',
+  description: 'Beschreibung (optional)',
+  descriptionExample: 'Untergrund, Beleuchtung, Wasser …',
+  place: 'Ort',
+  placeExample: 'Stadtteil, Stadt',
+  whatIsShared: (name) =>
+    `Andere sehen die Strecke, ihre Höhen, deine Angaben hier und den Namen ${name}. Datum, Zeit und Tempo bleiben auf diesem Gerät.`,
+  notUploadable: 'Du kannst nur Läufe hochladen, die du aufgezeichnet hast',
+  discardTitle: 'Eingaben verwerfen?',
+  discardMessage: 'Dieser Lauf wurde nicht hochgeladen.',
+  discard: 'Verwerfen',
+  states: {
+    queued: 'Wartet',
+    uploading: 'Wird hochgeladen',
+    uploaded: 'Hochgeladen',
+    failed: 'Nicht hochgeladen',
+  },
+  willUpload: 'Wird hochgeladen, sobald du online bist',
+  failedBecause: (cause) => `Hochladen fehlgeschlagen: ${cause}`,
+  view: 'Ansehen',
+  edit: 'Bearbeiten',
+  cancelUpload: 'Hochladen abbrechen',
+  cancelTitle: 'Doch nicht hochladen?',
+  cancelMessage: 'Der Lauf bleibt auf diesem Gerät und wird nicht geteilt.',
+  doNotUpload: 'Nicht hochladen',
+  underReview: 'In „Entdecken“ verborgen, bis die Meldungen dazu geprüft sind',
+  noneTitle: 'Noch nichts hochgeladen',
+  noneMessage: 'Öffne einen deiner Läufe und tippe auf „Hochladen“, um seine Route zu teilen.',
+  chooseRun: 'Lauf hochladen',
+  deleteRoute: (title) => `${title} löschen`,
+  deleteTitle: 'Diese Route löschen?',
+  deleteMessage:
+    'Sie verschwindet samt Bewertungen aus „Entdecken“. Dein Lauf bleibt auf diesem Gerät.',
+  deleteHiddenNote: 'Da sie gemeldet wurde, kannst du diesen Lauf nicht noch einmal hochladen.',
+  deleteLastNote: 'Es ist deine letzte Route, daher wird „Entdecken“ wieder gesperrt.',
+};

@@ -4,6 +4,11 @@ import type { ReactElement } from 'react';
 import { useHasAskedForWorkouts } from '../hooks/workoutSync';
 import { useText } from '../i18n';
 import { HealthPermissionScreen } from '../screens/signedIn/HealthPermissionScreen';
+import { MyUploadsScreen } from '../screens/signedIn/MyUploadsScreen';
+import { UploadScreen } from '../screens/signedIn/UploadScreen';
+import { SharedRouteScreen } from '../screens/signedIn/SharedRouteScreen';
+import { HiddenRunsScreen } from '../screens/signedIn/HiddenRunsScreen';
+import { RunDetailScreen } from '../screens/signedIn/RunDetailScreen';
 import { SignInScreen } from '../screens/signedOut/SignInScreen';
 import { useSession } from '../stores/session';
 import { colours } from '../theme';
@@ -25,6 +30,11 @@ const permissionScreen = (
 const signedInScreens = (
   <>
     <Stack.Screen name="Tabs" component={Tabs} />
+    <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+    <Stack.Screen name="HiddenRuns" component={HiddenRunsScreen} />
+    <Stack.Screen name="SharedRoute" component={SharedRouteScreen} />
+    <Stack.Screen name="Upload" component={UploadScreen} />
+    <Stack.Screen name="MyUploads" component={MyUploadsScreen} />
   </>
 );
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { MyRunsScreen } from '../screens/signedIn/MyRunsScreen';
 import { SettingsScreen } from '../screens/signedIn/SettingsScreen';
 import type { TabParams } from './screenParams';
 import { TabBar } from './TabBar';
@@ -9,6 +10,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="MyRuns" component={MyRunsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

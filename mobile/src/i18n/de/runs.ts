@@ -3,7 +3,7 @@ import { counted } from '../plural';
 
 export const runs: Catalogue['runs'] = {
   show: 'Anzeigen',
-  sources: { all: 'Alle', recorded: 'Gelaufen', downloaded: 'Geladen' },
+  sources: { all: 'Alle', recorded: 'Aufgezeichnet', downloaded: 'Geladen' },
   count: (count) => counted(count, 'Lauf', 'Läufe'),
   refresh: 'Aktualisieren',
   noRuns: 'Noch keine Läufe mit Route – zeichne mit deiner Uhr einen Lauf im Freien auf',
@@ -14,7 +14,8 @@ export const runs: Catalogue['runs'] = {
   allHidden: 'Alle deine Läufe sind ausgeblendet',
   added: (date) => `Hinzugefügt: ${date}`,
   by: (author) => `von ${author}`,
-  favourite: 'Favorit',
+  addFavourite: 'Zu Favoriten hinzufügen',
+  removeFavourite: 'Aus Favoriten entfernen',
 
   duration: 'Dauer',
   pace: 'Tempo',

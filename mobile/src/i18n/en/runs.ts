@@ -13,7 +13,8 @@ export const runs = {
   allHidden: 'All your runs are hidden',
   added: (date: string) => `Added ${date}`,
   by: (author: string) => `by ${author}`,
-  favourite: 'Favourite',
+  addFavourite: 'Add to favourites',
+  removeFavourite: 'Remove from favourites',
 
   duration: 'Duration',
   pace: 'Pace',

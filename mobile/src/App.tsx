@@ -5,8 +5,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/CrashBoundary';
 import { ConfirmHost, ToastHost } from './components/ui';
 import { watchConnectivity } from './device/connectivity';
+import { startCrashReports } from './device/crashReports';
 import { useDocumentLanguage } from './device/documentLanguage';
 import { queryClient, showFailure } from './hooks/queryClient';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -14,6 +16,7 @@ import { loadPersistedStores } from './stores/persistedStore';
 import { resumeSession } from './stores/session';
 import { colours, COLUMN_WIDTH } from './theme';
 
+startCrashReports();
 void preventAutoHideAsync();
 watchConnectivity();
 
@@ -40,7 +43,7 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          {loaded && <RootNavigator />}
+          <CrashBoundary>{loaded && <RootNavigator />}</CrashBoundary>
           <ToastHost />
           <ConfirmHost />
         </QueryClientProvider>

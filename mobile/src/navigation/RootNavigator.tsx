@@ -9,6 +9,7 @@ import { UploadScreen } from '../screens/signedIn/UploadScreen';
 import { SharedRouteScreen } from '../screens/signedIn/SharedRouteScreen';
 import { HiddenRunsScreen } from '../screens/signedIn/HiddenRunsScreen';
 import { RunDetailScreen } from '../screens/signedIn/RunDetailScreen';
+import { ProScreen } from '../screens/signedIn/ProScreen';
 import { SignInScreen } from '../screens/signedOut/SignInScreen';
 import { useSession } from '../stores/session';
 import { colours } from '../theme';
@@ -35,6 +36,7 @@ const signedInScreens = (
     <Stack.Screen name="SharedRoute" component={SharedRouteScreen} />
     <Stack.Screen name="Upload" component={UploadScreen} />
     <Stack.Screen name="MyUploads" component={MyUploadsScreen} />
+    <Stack.Screen name="Pro" component={ProScreen} />
   </>
 );
 

@@ -1,9 +1,13 @@
 import { useAccountRefresh } from '../hooks/account';
+import { usePurchaseCompletion } from '../hooks/purchases';
+import { useUploadQueueWork } from '../hooks/uploads';
 import { useAutomaticWorkoutSync } from '../hooks/workoutSync';
 
 /** The work that goes on in the background for as long as someone is signed in. */
 export function SignedInEffects(): null {
   useAccountRefresh();
   useAutomaticWorkoutSync();
+  useUploadQueueWork();
+  usePurchaseCompletion();
   return null;
 }

@@ -10,6 +10,8 @@ export const common: Catalogue['common'] = {
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
   couldNotLoad: 'Laden fehlgeschlagen',
+  crashed: 'Etwas ist schiefgegangen',
+  crashedHint: 'In der App ist ein Fehler aufgetreten. Deine Läufe sind sicher.',
   offline: 'Du bist offline',
   sample: 'Beispiel',
   advertisement: 'Werbung',

@@ -43,5 +43,9 @@ export const errors: Catalogue['errors'] = {
   run_damaged: 'Die gespeicherte Route dieses Laufs ist beschädigt',
   route_was_removed:
     'Dieser Lauf wurde nach Meldungen entfernt und lässt sich nicht erneut hochladen',
+  store_unreachable: 'Store nicht erreichbar, versuche es noch einmal',
+  purchase_failed: 'Der Kauf ist fehlgeschlagen',
+  purchase_unconfirmed:
+    'Server nicht erreichbar. Dein Kauf bleibt erhalten und wird abgeschlossen, sobald er wieder da ist.',
   unexpected: 'Etwas ist schiefgegangen, versuche es noch einmal',
 };

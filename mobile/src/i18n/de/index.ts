@@ -9,7 +9,9 @@ import { fileImport } from './fileImport';
 import { runs } from './runs';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { uploads } from './uploads';
 import { workouts } from './workouts';
+import { pro } from './pro';
 
 export const de: Catalogue = {
   common,
@@ -24,5 +26,7 @@ export const de: Catalogue = {
   runs,
   settings,
   signIn,
+  uploads,
   workouts,
+  pro,
 };

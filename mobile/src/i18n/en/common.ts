@@ -8,6 +8,8 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   couldNotLoad: "Couldn't load this",
+  crashed: 'Something went wrong',
+  crashedHint: 'The app hit an error. Your runs are safe.',
   offline: "You're offline",
   sample: 'Sample',
   advertisement: 'Advertisement',

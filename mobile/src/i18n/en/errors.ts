@@ -8,5 +8,8 @@ export const errors = {
   runs_unreadable: "Couldn't read the runs on this device",
   run_damaged: "This run's stored route is damaged",
   route_was_removed: 'This run was removed after reports, and cannot be uploaded again',
+  store_unreachable: "Can't reach the store, try again",
+  purchase_failed: "The purchase didn't go through",
+  purchase_unconfirmed: "Can't reach server. Your purchase is safe, and completes once it is back.",
   unexpected: 'Something went wrong, try again',
 };

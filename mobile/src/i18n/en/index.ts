@@ -8,7 +8,9 @@ import { fileImport } from './fileImport';
 import { runs } from './runs';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { uploads } from './uploads';
 import { workouts } from './workouts';
+import { pro } from './pro';
 
 export const en = {
   common,
@@ -23,7 +25,9 @@ export const en = {
   runs,
   settings,
   signIn,
+  uploads,
   workouts,
+  pro,
 };
 
 /** English defines the keys; every other language must match it. */

@@ -18,6 +18,7 @@
       }
       #root {
         display: flex;
+        flex-direction: column;
       }
     </style>
   </head>

@@ -85,7 +85,7 @@ export async function readFit(bytes: Uint8Array): Promise<Workout[]> {
       const altM = record.enhanced_altitude ?? record.altitude;
       points.push({ lat, lng, altM, t: millis(record.timestamp) });
     }
-    checkLimit('points', points.length);
+    checkLimit('points', Math.max(points.length, timerEvents.length));
     for (const session of decoded.sessions ?? []) {
       if (sessions.length < MOST_SESSIONS) sessions.push(session);
     }

@@ -52,7 +52,7 @@ function readDefinition(data: Uint8Array, start: number): Definition {
   };
 }
 
-function asFitFile(messages: readonly Uint8Array[]): Uint8Array {
+export function asFitFile(messages: readonly Uint8Array[]): Uint8Array {
   const header = Uint8Array.of(SHORT_HEADER_BYTES, 0x20, 0, 0, 0, 0, 0, 0, ...SIGNATURE);
   const file = joined([header, ...messages]);
   viewOf(file).setUint32(4, file.length - header.length, true);

@@ -8,6 +8,23 @@ import type { XmlReader } from './xml';
 /** A track that starts this long after the one before it is another outing. */
 const LONGEST_BREAK_MS = 2 * 60 * 60 * 1000;
 
+/**
+ * A track point as nearly every app writes it, with no entity, comment or CDATA in it. Where there
+ * is no JIT, as on a phone, matching it is several times faster than parsing it.
+ */
+const USUAL_POINT = new RegExp(
+  [
+    '<trkpt (?:lat="([^"<&]*)" lon="([^"<&]*)"|lon="([^"<&]*)" lat="([^"<&]*)")>',
+    '(?:<ele>([^<&]*)</ele>',
+    ')?(?:<time>([^<&]*)</time>',
+    ')?(?:<extensions>[^<]*(?:<(?![!?]|/?extensions>|/?trkpt)[^<]*)*</extensions>',
+    ')?</trkpt>',
+  ]
+    .map((part) => `\\s*${part}`)
+    .join(''),
+  'y',
+);
+
 function isTimed(point: RoutePoint): boolean {
   return point.t !== undefined;
 }
@@ -47,22 +64,34 @@ export function gpxReader(): XmlReader<Workout[]> {
   let hasSeenTime = false;
   let pointCount = 0;
 
-  function readPointField(name: string, text: string): void {
-    if (name === 'ele') point.altM = numberIn(text);
-    if (name !== 'time') return;
+  function addPoint(lat: string | undefined, lng: string | undefined): void {
+    checkLimit('points', ++pointCount);
+    point = { lat: numberIn(lat) ?? NaN, lng: numberIn(lng) ?? NaN };
+    if (startsSegment) point.gap = true;
+    startsSegment = false;
+    line.points.push(point);
+  }
+
+  function setTime(text: string): void {
     point.t = timeIn(text);
     if (!hasSeenTime) line.utcOffsetMin = utcOffsetIn(text);
     hasSeenTime = true;
   }
 
   return {
+    skim(text, at, parent) {
+      if (parent !== 'trkseg') return at;
+      let end = (USUAL_POINT.lastIndex = at);
+      for (let found; (found = USUAL_POINT.exec(text)); end = USUAL_POINT.lastIndex) {
+        addPoint(found[1] ?? found[4], found[2] ?? found[3]);
+        point.altM = numberIn(found[5]);
+        if (found[6] !== undefined) setTime(found[6]);
+      }
+      return end;
+    },
     open(name, attributes) {
       if (name === 'trkpt' || name === 'rtept') {
-        checkLimit('points', ++pointCount);
-        point = { lat: numberIn(attributes.lat) ?? NaN, lng: numberIn(attributes.lon) ?? NaN };
-        if (startsSegment) point.gap = true;
-        startsSegment = false;
-        line.points.push(point);
+        addPoint(attributes.lat, attributes.lon);
       } else if (name === 'trkseg') {
         startsSegment = true;
       } else if (name === 'trk' || name === 'rte') {
@@ -73,7 +102,8 @@ export function gpxReader(): XmlReader<Workout[]> {
     },
     close(name, text, parent) {
       if (parent === 'trkpt' || parent === 'rtept') {
-        readPointField(name, text);
+        if (name === 'ele') point.altM = numberIn(text);
+        if (name === 'time') setTime(text);
       } else if (parent === 'trk' || parent === 'rte') {
         if (name === 'name') line.title = text;
         if (name === 'type') line.sport = sportNamed(text);

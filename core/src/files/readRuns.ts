@@ -2,7 +2,7 @@ import { skipped, type ImportOutcome } from '../runs';
 import { isHealthExport } from './healthElements';
 import { readHealthExport, type RouteFile } from './healthExport';
 import { readWorkouts } from './readWorkouts';
-import { checkLimit, outcomeOfError } from './refusal';
+import { checkLimit, damaged, outcomeOfError } from './refusal';
 import {
   collect,
   fileOf,
@@ -19,7 +19,7 @@ import { isZip, listZip, streamEntry, unpackEntry, type ZipEntry } from './zip';
 export type FileOutcome = ImportOutcome & { file: string };
 type Outcomes = AsyncGenerator<FileOutcome>;
 
-const RECORDING_NAME = /\.(gpx|tcx|fit)(\.gz)?$/i;
+const RECORDING_NAME = /\.(gpx|tcx|fit)(\.gz|\.xml)?$/i;
 /** What macOS and its Finder add to a zip. */
 const CLUTTER = /(^|\/)(__MACOSX\/|\._)/;
 const HEALTH_ROUTE = /(^|\/)workout-routes\//;
@@ -109,6 +109,7 @@ async function* runsInArchive(zip: RecordingFile, depth: number): Outcomes {
 }
 
 async function* runsInFile(file: RecordingFile, depth: number): Outcomes {
+  if (file.size === 0) throw damaged('it is empty');
   const head = await headOf(streamOf(file));
   if (isZip(head) && depth <= DEEPEST_ARCHIVE) {
     yield* runsInArchive(file, depth);

@@ -9,10 +9,16 @@ export type Attributes = Record<string, string | undefined>;
 export interface XmlReader<Result> {
   open(name: string, attributes: Attributes, parent: string | undefined): void;
   close?(name: string, text: string, parent: string | undefined): void;
+  /**
+   * A faster way through the usual run of elements. It is called where a tag has just ended, reads
+   * whole elements from `at` on, and returns where it stopped; the parser takes over from there.
+   */
+  skim?(text: string, at: number, parent: string | undefined): number;
   result(): Result;
 }
 
-const PIECE_BYTES = 16 * 1024;
+const PIECE_BYTES = 32 * 1024;
+const MOST_MISSES = 64;
 // Far beyond any recording. Without them, memory could be many times the size of the file.
 const DEEPEST_NESTING = 64;
 const MOST_ATTRIBUTES = 256;
@@ -50,6 +56,8 @@ export async function readXml<Result>(
   let attributeCount = 0;
   let hasStarted = false;
   let hasEnded = false;
+  let written = 0;
+  let lastTagEnd = -1;
 
   parser.on('error', (error) => {
     if (hasEnded) return;
@@ -69,6 +77,7 @@ export async function readXml<Result>(
     if (path.push(name) > DEEPEST_NESTING) parser.fail('nested too deeply.');
     text = '';
     attributeCount = 0;
+    lastTagEnd = parser.position;
   });
   parser.on('text', (more) => (text += more));
   parser.on('cdata', (more) => (text += more));
@@ -77,14 +86,32 @@ export async function readXml<Result>(
     reader?.close?.(name, text, path[path.length - 1]);
     text = '';
     hasEnded ||= path.length === 0;
+    lastTagEnd = parser.position;
   });
+
+  /** Stops after each of the first few tags that the reader can't skim, to let it try again. */
+  function write(more: string): void {
+    let misses = 0;
+    for (let at = 0; at < more.length;) {
+      if (reader?.skim && lastTagEnd === written) {
+        const skimmedTo = reader.skim(more, at, path[path.length - 1]);
+        parser.line += more.slice(at, skimmedTo).split('\n').length - 1;
+        at = skimmedTo;
+      }
+      const tagEnd = ++misses > MOST_MISSES ? 0 : more.indexOf('>', at) + 1;
+      const next = more.slice(at, tagEnd || undefined);
+      parser.write(next);
+      written += next.length;
+      at += next.length;
+    }
+  }
 
   const decode = decoderFor(bytes);
   for await (const piece of paced(pieces(bytes, PIECE_BYTES))) {
     // XML allows nothing before its declaration, but files have blank lines there.
     const more: string = hasStarted ? decode(piece) : decode(piece).trimStart();
     hasStarted ||= more !== '';
-    parser.write(more);
+    write(more);
     if (hasEnded) break;
   }
   parser.close();

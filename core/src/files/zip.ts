@@ -92,8 +92,8 @@ export async function listZip(zip: RecordingFile): Promise<ZipEntry[]> {
   const { offset, length } = await findDirectory(zip);
   const entries = [...directoryEntries(await collect(streamOf(zip, offset, length)))];
   // Entries that share their bytes are how a small zip is made to unpack for ever.
-  const offsets = new Set(entries.map((entry) => entry.headerOffset));
-  if (offsets.size < entries.length) throw damaged("the zip's entries overlap");
+  const packedBytes = entries.reduce((sum, entry) => sum + Math.min(entry.packedSize, zip.size), 0);
+  if (packedBytes > 2 * zip.size) throw damaged("the zip's entries overlap");
   return entries;
 }
 

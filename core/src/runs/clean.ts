@@ -8,7 +8,7 @@ import { typicalStep } from './steps';
 /** The Dead Sea and Everest. FIT writes -500 m for "unknown". */
 const ALTITUDE_M = { lowest: -450, highest: 9000 };
 const NEAR_SEA_LEVEL_M = 30;
-const LATEST_TIME = Date.UTC(2200, 0);
+export const LATEST_TIME = Date.UTC(2200, 0);
 
 /** Copies of the real fixes, rounded as they will be stored. A watch without a fix writes 0,0. */
 function realFixes(points: readonly RoutePoint[]): RoutePoint[] {
@@ -26,7 +26,7 @@ function realFixes(points: readonly RoutePoint[]): RoutePoint[] {
     if (altM >= ALTITUDE_M.lowest && altM <= ALTITUDE_M.highest) {
       fix.altM = Math.round(altM * STEPS_PER_METRE) / STEPS_PER_METRE + 0;
     }
-    if (t >= 0 && t < LATEST_TIME) fix.t = Math.round(t);
+    if (t >= 0 && t < LATEST_TIME) fix.t = Math.round(t) + 0;
     if (isAfterGap) fix.gap = true;
     isAfterGap = false;
     fixes.push(fix);
@@ -49,6 +49,8 @@ export function cleanPoints({ points, pauses = [] }: Recording): RoutePoint[] {
   const fixes = withoutStatedPauses(realFixes(points), pauses);
   dropFillers(fixes);
   const typical = typicalStep(fixes);
+  // Before, as a bad fix beside a pause shows only then; and after, as a spike leaves a silence.
+  markPauses(fixes, typical);
   const cleaned = withoutSpikes(fixes, typical);
   markPauses(cleaned, typical);
   return cleaned;

@@ -1,21 +1,20 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { encodePreview, endsWhereItStarts, type RoutePoint } from '../geo';
-import { cleanPoints } from './clean';
+import { cleanPoints, LATEST_TIME } from './clean';
 import { packPoints } from './packing';
 import type { ImportOutcome, Recording } from './recording';
-import { recordKmPerHour } from './runnersSpeed';
+import { KM_PER_HOUR, recordMetresPerSec } from './runnersSpeed';
 import { IMPORT_LIMITS, skipped } from './skipping';
 import { measure, totalsOf } from './totals';
 
 /** A clock that was never set counts from 1970 or, in FIT, from 1989. */
 const EARLIEST_START = Date.UTC(1995, 0);
 const LONGEST_TITLE = 120;
-const KM_PER_HOUR = 3.6;
 
 function startOf({ startedAt }: Recording, points: readonly RoutePoint[]): number | null {
-  const firstTime = points.find(({ t }) => t !== undefined)?.t;
-  return [startedAt, firstTime].find((time = 0) => time >= EARLIEST_START) ?? null;
+  const isReal = (time = 0): boolean => time >= EARLIEST_START && time < LATEST_TIME;
+  return (isReal(startedAt) ? startedAt : points.find(({ t }) => isReal(t))?.t) ?? null;
 }
 
 function titleOf({ title = '' }: Recording): string | null {
@@ -35,9 +34,9 @@ export function finishRun(recording: Recording): ImportOutcome {
   if (points.length < 2) return skipped({ kind: 'no_gps' });
 
   const measured = measure(points);
-  const kmPerHour = measured.movingMetresPerSec * KM_PER_HOUR;
-  if (recording.isSportUnknown && kmPerHour > recordKmPerHour(measured.distanceM)) {
-    return skipped({ kind: 'too_fast', kmPerHour: Math.round(kmPerHour) });
+  const speed = measured.movingMetresPerSec;
+  if (recording.isSportUnknown && speed > recordMetresPerSec(measured.distanceM)) {
+    return skipped({ kind: 'too_fast', kmPerHour: Math.round(speed / KM_PER_HOUR) });
   }
 
   const { healthWorkoutId } = recording;

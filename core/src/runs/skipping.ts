@@ -81,5 +81,6 @@ function explain(cause: SkipCause): [SkipReason, string] {
 /** `detail` is added to the English message, such as where a file is damaged. */
 export function skipped(cause: SkipCause, detail?: string): SkippedRecording {
   const [reason, message] = explain(cause);
-  return { status: 'skipped', reason, cause, message: detail ? `${message} (${detail})` : message };
+  const details = detail ? ` (${detail.replace(/\.$/, '')}).` : '.';
+  return { status: 'skipped', reason, cause, message: message.slice(0, -1) + details };
 }

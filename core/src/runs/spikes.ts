@@ -21,6 +21,10 @@ function overreachIn(typical: TypicalStep): Overreach {
     metresBetween(a, b) - (GPS_WOBBLE_M + topSpeed * Math.abs(secondsBetween(a, b)) || untimedM);
 }
 
+function smallestJumpM(a: RoutePoint, b: RoutePoint): number {
+  return Number.isNaN(secondsBetween(a, b)) ? SMALLEST_JUMP_M.untimed : SMALLEST_JUMP_M.timed;
+}
+
 /** Where the track leaps back after leaping away from `origin` at `start`; -1 if it does not. */
 function endOfSpike(
   points: readonly RoutePoint[],
@@ -76,8 +80,11 @@ export function withoutSpikes(points: readonly RoutePoint[], typical: TypicalSte
         index = end - 1;
         continue;
       }
-      const isTimed = !Number.isNaN(secondsBetween(last, point));
-      if (beyondM > SMALLEST_JUMP_M[isTimed ? 'timed' : 'untimed']) {
+      const beforeLast = last.gap ? undefined : kept.at(-2);
+      if (beforeLast && metresBetween(beforeLast, point) < metresBetween(last, point) / 2) {
+        // This is the leap back. The way out took long enough to pass for running.
+        kept.pop();
+      } else if (beyondM > smallestJumpM(last, point)) {
         jumps.add((point = { ...point, gap: true }));
       }
     }

@@ -1,5 +1,6 @@
 import { ascentM, metresBetween, type RoutePoint } from '../geo';
 import type { Recording, RunFacts } from './recording';
+import { recordMetresPerSec } from './runnersSpeed';
 import { secondsBetween, SLOWEST_MOVE_M_PER_SEC } from './steps';
 
 /** What the points alone say. Gaps count for nothing. */
@@ -13,7 +14,9 @@ export interface Measured {
 
 /** A footpod and GPS disagree by a tenth, never by a factor of two. */
 const LARGEST_DISAGREEMENT = 2;
-const SPEED_M_PER_SEC = { slowest: 0.05, fastest: 12 };
+const SLOWEST_M_PER_SEC = 0.05;
+/** How long a watch might go on timing a run after it has lost GPS for good. */
+const LONGEST_UNRECORDED_SEC = 24 * 3600;
 /** A stated ascent of 0 is believed unless the altitudes show more than this. */
 const FLAT = { ascentM: 20, ascentPerM: 0.005 };
 
@@ -46,20 +49,25 @@ export function measure(points: readonly RoutePoint[]): Measured {
 }
 
 /** The device may have gone on counting where it had no GPS, so more is believed than less. */
-function distanceOf({ distanceM = 0, durationSec }: Recording, measured: Measured): number {
-  const unrecordedSec = Math.max(0, (durationSec ?? 0) - measured.durationSec) || 0;
-  const most = measured.distanceM * LARGEST_DISAGREEMENT + unrecordedSec * SPEED_M_PER_SEC.fastest;
-  const isBelievable = distanceM > measured.distanceM / LARGEST_DISAGREEMENT && distanceM <= most;
+function distanceOf({ distanceM = 0, durationSec = 0 }: Recording, measured: Measured): number {
+  const unrecordedSec = durationSec - measured.durationSec;
+  const unrecordedM =
+    unrecordedSec > 0 && unrecordedSec <= LONGEST_UNRECORDED_SEC
+      ? unrecordedSec * recordMetresPerSec(distanceM)
+      : 0;
+  const isBelievable =
+    distanceM > measured.distanceM / LARGEST_DISAGREEMENT &&
+    distanceM <= measured.distanceM * LARGEST_DISAGREEMENT + unrecordedM;
   return isBelievable ? distanceM : measured.distanceM;
 }
 
 function durationOf({ durationSec = 0 }: Recording, measured: Measured, distanceM: number): number {
   const speed = distanceM / durationSec;
-  const fastest = Math.max(
-    SPEED_M_PER_SEC.fastest,
-    measured.movingMetresPerSec * LARGEST_DISAGREEMENT || 0,
-  );
-  const isBelievable = speed >= SPEED_M_PER_SEC.slowest && speed <= fastest;
+  const isBelievable =
+    durationSec <= measured.durationSec + LONGEST_UNRECORDED_SEC &&
+    speed >= SLOWEST_M_PER_SEC &&
+    (speed <= recordMetresPerSec(distanceM) ||
+      speed <= measured.movingMetresPerSec * LARGEST_DISAGREEMENT);
   return isBelievable ? durationSec : measured.durationSec;
 }
 

@@ -1,0 +1,69 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gpxOf } from '@running-routes/core/files/testing';
+import { straightRun } from '@running-routes/core/runs/testing';
+import { afterAll, expect, test } from 'vitest';
+
+const folder = mkdtempSync(join(tmpdir(), 'inspect-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function file(name: string, content: string): string {
+  writeFileSync(join(folder, name), content);
+  return join(folder, name);
+}
+
+function inspect(...words: string[]) {
+  const { status, stdout, stderr } = spawnSync('npm', ['run', '-s', 'inspect', '--', ...words], {
+    encoding: 'utf8',
+  });
+  return {
+    status,
+    stderr,
+    lines: stdout
+      .split('\n')
+      .filter(Boolean)
+      .map((line) => JSON.parse(line)),
+  };
+}
+
+const run = file('Morning Run.GPX', gpxOf(straightRun(1000)));
+
+test('prints a line for each file, and exits 0 when one is merely no run', () => {
+  const ride = file('ride.gpx', gpxOf(straightRun(10), '<type>cycling</type>'));
+  const { status, lines } = inspect(run, ride);
+  expect(status).toBe(0);
+  expect(lines).toEqual([
+    {
+      file: run,
+      status: 'imported',
+      startedAt: '2026-05-03T06:30:00.000Z',
+      distanceM: 3000,
+      durationSec: 1000,
+      elevationGainM: 0,
+      pointCount: 1001,
+      isLoop: false,
+    },
+    { file: ride, status: 'skipped', reason: 'not_a_run', message: 'This is cycling, not a run.' },
+  ]);
+});
+
+test('--share adds the upload or why there is none; an unreadable file exits 1 and stops nothing', () => {
+  const { status, lines } = inspect(
+    '--share',
+    join(folder, 'missing.gpx'),
+    run,
+    file('short.gpx', gpxOf(straightRun(100))),
+  );
+  expect(status).toBe(1);
+  expect(lines).toMatchObject([
+    { reason: 'unreadable', message: expect.stringContaining('no such file') },
+    { upload: { isLoop: false, workoutHash: expect.stringMatching(/^[0-9a-f]{64}$/) } },
+    { uploadError: expect.stringContaining('at least 0.5 km') },
+  ]);
+});
+
+test('explains its use when no file is named', () => {
+  expect(inspect()).toEqual({ status: 2, lines: [], stderr: expect.stringContaining('Usage:') });
+});

@@ -51,7 +51,7 @@ export const MyRunsList = memo(function MyRunsList({ source, runs }: Props): Rea
         <Text bold>{text.count(listed.length)}</Text>
         {/* A browser has no pull to refresh, and a screen reader no easy way to pull. */}
         <IconButton
-          icon="refresh"
+          icon="sync-outline"
           shape="bare"
           colour={colours.link}
           label={text.refresh}

@@ -6,6 +6,7 @@ import type { SourceChoice } from '../../hooks/runList';
 import type { Run } from '../../hooks/runs';
 import { useWorkoutSync } from '../../hooks/workoutSync';
 import { useText } from '../../i18n';
+import { space } from '../../theme';
 import { NoMatchesPanel } from '../filters';
 import { Button, MessagePanel, Spinner, type ButtonProps } from '../ui';
 import { WorkoutAccessPanel } from '../workouts/WorkoutAccessPanel';
@@ -34,11 +35,9 @@ function NoRecordings(): ReactElement {
   return (
     <View>
       <WorkoutAccessPanel />
-      <Button
-        {...importFiles}
-        variant={access === 'denied' ? 'outline' : 'primary'}
-        style={styles.importFiles}
-      />
+      <View style={styles.importFiles}>
+        <Button {...importFiles} variant={access === 'denied' ? 'outline' : 'primary'} />
+      </View>
     </View>
   );
 }
@@ -76,5 +75,11 @@ export function NoRunsPanel({ source, runs }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  importFiles: { alignSelf: 'center', width: '100%', maxWidth: 320 },
+  // In line with the panel's own button.
+  importFiles: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 320 + 2 * space.lg,
+    paddingHorizontal: space.lg,
+  },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Run } from '../../hooks/runs';
 import { space } from '../../theme';
+import { PausedWhenCovered } from './PausedWhenCovered';
 
 interface Props extends Pick<FlashListProps<Run>, 'refreshControl' | 'renderItem'> {
   runs: readonly Run[];
@@ -32,22 +33,24 @@ function Gap(): ReactElement {
 /** Draws only the cards in view, however many runs there are. */
 export function RunList({ runs, header, empty, bottomInset = 0, ...rest }: Props): ReactElement {
   return (
-    <FlashList
-      {...rest}
-      testID="run-list"
-      data={runs}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={header ?? Gap}
-      ListEmptyComponent={empty}
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + space.gutter }]}
-    />
+    <PausedWhenCovered>
+      <FlashList
+        {...rest}
+        testID="run-list"
+        data={runs}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={header ?? Gap}
+        ListEmptyComponent={empty}
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset + space.gutter }]}
+      />
+    </PausedWhenCovered>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.gutter },
+  content: { paddingHorizontal: space.gutter },
   gap: { height: space.md },
 });

@@ -1,6 +1,7 @@
 import type { RoutePoint } from '@running-routes/core/geo';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { gpxFileName } from '../device/files/gpxFileName';
+import { loadParsers } from '../device/files/parsers';
 import { shareGpx } from '../device/files/shareGpx';
 
 export interface ExportedRoute {
@@ -9,7 +10,7 @@ export interface ExportedRoute {
 }
 
 async function exportGpx(route: ExportedRoute): Promise<void> {
-  const { writeGpx } = await import('@running-routes/core/files');
+  const { writeGpx } = await loadParsers();
   await shareGpx(gpxFileName(route.title), writeGpx(route));
 }
 

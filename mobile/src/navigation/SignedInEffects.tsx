@@ -1,3 +1,4 @@
+import { useParserPreload } from '../device/files/parserPreload';
 import { useAccountRefresh } from '../hooks/account';
 import { usePurchaseCompletion } from '../hooks/purchases';
 import { useUploadQueueWork } from '../hooks/uploads';
@@ -9,5 +10,6 @@ export function SignedInEffects(): null {
   useAutomaticWorkoutSync();
   useUploadQueueWork();
   usePurchaseCompletion();
+  useParserPreload();
   return null;
 }

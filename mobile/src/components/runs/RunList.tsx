@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Run } from '../../hooks/runs';
 import { space } from '../../theme';
+import { ListCell } from './ListCell';
 import { PausedWhenCovered } from './PausedWhenCovered';
 
 interface Props extends Pick<FlashListProps<Run>, 'refreshControl' | 'renderItem'> {
@@ -41,6 +42,7 @@ export function RunList({ runs, header, empty, bottomInset = 0, ...rest }: Props
         keyExtractor={keyOf}
         getItemType={typeOf}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={header ?? Gap}
         ListEmptyComponent={empty}

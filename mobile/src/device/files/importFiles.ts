@@ -1,5 +1,6 @@
 import type { RecordingFile } from '@running-routes/core/files';
 import type { ImportedRun, SkipCause } from '@running-routes/core/runs';
+import { loadParsers } from './parsers';
 
 export interface SkippedFile {
   file: string;
@@ -58,7 +59,7 @@ export async function importFiles(
     };
 
     report();
-    const { readRuns } = await import('@running-routes/core/files');
+    const { readRuns } = await loadParsers();
     for await (const outcome of readRuns({ name: file.name, size: file.size, read })) {
       if (signal.aborted) return;
       if (outcome.status === 'skipped') {

@@ -1,0 +1,2 @@
+/** On a phone the parsers are part of the app. */
+export function useParserPreload(): void {}

@@ -1,14 +1,15 @@
-import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
+import type { z } from 'zod';
 import { accountEndpoints } from './accounts/endpoints';
 import { signInEndpoints } from './accounts/signInEndpoints';
 import type { Dependencies } from './dependencies';
 import { discoverEndpoints } from './discover/endpoints';
 import { guardEndpoints } from './http/access';
+import { compressionAt } from './http/compression';
 import { answerError } from './http/errors';
 import { acceptInput } from './http/input';
 import { logAnswer } from './http/logging';
@@ -26,7 +27,12 @@ const BODY_LIMIT_BYTES = 1_000_000;
 
 async function addPlumbing(app: App, dependencies: Dependencies): Promise<void> {
   acceptInput(app);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing drops any field that the contract lacks, and is quicker than zod's `encode`.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   app.addHook('onResponse', logAnswer);
@@ -42,7 +48,9 @@ async function addPlumbing(app: App, dependencies: Dependencies): Promise<void> 
   });
   await app.register(compress, {
     globalDecompression: false,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    // Ids and encoded lines barely shrink, so more effort would buy nothing.
+    ...compressionAt(1),
+    syncThreshold: 100_000,
   });
   await guardEndpoints(app, dependencies);
   await describeEndpoints(app);

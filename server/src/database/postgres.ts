@@ -1,3 +1,4 @@
+import { Refusal } from '../http/refusal';
 import { migrate } from './migrate';
 import { connect } from './pool';
 import type { Database } from './schema';
@@ -12,7 +13,14 @@ export async function openPostgres(url: string, queryTimeoutMs?: number): Promis
     keepAlive: true,
   };
   const withoutTimeout = connect(config);
-  await migrate(withoutTimeout).finally(() => withoutTimeout.destroy());
+  try {
+    await migrate(withoutTimeout);
+  } catch (error) {
+    const cause = error instanceof Refusal ? error.cause : error;
+    throw new Error('Could not open the database at DATABASE_URL', { cause });
+  } finally {
+    await withoutTimeout.destroy();
+  }
   return connect({
     ...config,
     // The first stops the server's work; the second, our wait for a server that has gone silent.

@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { compressionAt } from './compression';
 import type { App } from './types';
 
 /** The map style and Sentry are on origins that the build names, so any may be fetched from. */
@@ -39,7 +40,7 @@ export async function serveWebBuild(app: App, directory: string): Promise<void> 
 
   app.get<{ Params: { '*': string } }>(
     '/*',
-    { config: { access: 'public' }, schema: { hide: true } },
+    { config: { access: 'public' }, schema: { hide: true }, compress: compressionAt(6) },
     (request, reply) => {
       const path = request.params['*'];
       const opensScreen = path === '' || request.headers.accept?.includes('text/html');

@@ -1,4 +1,5 @@
 import type { SharedRoute } from '@running-routes/core/contract';
+import type { App } from '../http/types';
 import { anUpload, type UploadOptions } from './uploads';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -19,6 +20,13 @@ export interface Sent {
 
 /** Carries a request to a server, in this process or over a socket. */
 export type Transport = (request: Sent) => Promise<Omit<Answer, 'body'> & { text: string }>;
+
+export function injectInto(app: App): Transport {
+  return async (request) => {
+    const { statusCode, headers, body } = await app.inject(request);
+    return { status: statusCode, headers, text: body };
+  };
+}
 
 /** Calls the API as the holder of one token, or as nobody. */
 export class Client {

@@ -1,7 +1,11 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { onTestFinished } from 'vitest';
+import { buildSync } from 'esbuild';
+import { afterAll, onTestFinished } from 'vitest';
 import { Client, type Runner, type Transport } from './client';
 
 type Command = 'local' | 'serve' | 'move';
@@ -16,11 +20,32 @@ export interface Running {
   printed: (pattern: RegExp) => Promise<string>;
 }
 
+/** As deep in `server/` as the sources, so that they find their data files. */
+const BUNDLES = fileURLToPath(new URL(`../../dist/test-${randomUUID()}`, import.meta.url));
+afterAll(() => rmSync(BUNDLES, { recursive: true, force: true }));
+
+/** One file starts in half the time that tsx takes, which counts for twenty restarts. */
+function bundle(command: Command): string {
+  const outfile = join(BUNDLES, `${command}.js`);
+  if (existsSync(outfile)) return outfile;
+  buildSync({
+    entryPoints: [fileURLToPath(new URL(`../commands/${command}.ts`, import.meta.url))],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    external: ['@electric-sql/pglite'],
+    banner: {
+      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+    },
+  });
+  return outfile;
+}
+
 /** Runs a command in a process of its own, which is killed when the test ends. */
 export function run(command: Command, settings: Record<string, string>): Running {
-  const script = fileURLToPath(new URL(`../commands/${command}.ts`, import.meta.url));
-  const child = spawn(process.execPath, ['--import', 'tsx', script], {
-    cwd: fileURLToPath(new URL('../..', import.meta.url)),
+  // These processes are too short-lived to gain from optimising PGlite's WebAssembly.
+  const child = spawn(process.execPath, ['--liftoff-only', bundle(command)], {
     env: { PATH: process.env.PATH, PORT: '0', SAMPLE_ROUTES: 'off', ...settings },
   });
   let output = '';

@@ -11,7 +11,7 @@ import { searchRoutes } from '../discover/searchRoutes';
 import type { App } from '../http/types';
 import type { Gazetteer } from '../places/gazetteer';
 import { readSettings, type Settings } from '../settings';
-import { Client, type Runner, type Transport } from './client';
+import { Client, injectInto, type Runner } from './client';
 import { createStorage, openStorage } from './storage';
 
 export const ADMIN_TOKEN = 'the-moderator-of-these-tests';
@@ -57,11 +57,7 @@ export async function buildTestServer(
     settings,
   };
   const app = await buildApp(dependencies);
-  const transport: Transport = async (request) => {
-    const { statusCode, headers, body } = await app.inject(request);
-    return { status: statusCode, headers, text: body };
-  };
-  const as = (token?: string) => new Client(transport, token);
+  const as = (token?: string) => new Client(injectInto(app), token);
 
   async function signIn(email = `${randomUUID()}@example.org`): Promise<Runner> {
     const id = await accountFor(db, email);

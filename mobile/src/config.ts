@@ -10,9 +10,18 @@ export interface AppSettings {
   supportEmail?: string;
   /** Crash reports are off without one. */
   sentryDsn?: string;
+  /** Without a Google Maps key, Android shows routes on a plain ground. */
+  hasAndroidMapKey?: boolean;
+  /** A MapLibre style for the browser's map. Without one, no tile host is contacted. */
+  mapStyleUrl?: string;
 }
 
 const built: AppSettings = { apiUrl: '', localMode: false, ...Constants.expoConfig?.extra };
-const isStoreBuild = Platform.OS !== 'web' && !__DEV__;
+const isBrowser = Platform.OS === 'web';
+const isStoreBuild = !isBrowser && !__DEV__;
 
-export const config: AppSettings = { ...built, localMode: built.localMode && !isStoreBuild };
+export const config: AppSettings = {
+  ...built,
+  apiUrl: isBrowser ? '' : built.apiUrl,
+  localMode: built.localMode && !isStoreBuild,
+};

@@ -1,0 +1,61 @@
+import {
+  expectImported,
+  launchWithWatch,
+  phone,
+  pullToRefresh,
+  record,
+  returnToApp,
+} from './testing';
+
+import { screen } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import { tap } from '../../testing';
+import { healthKit } from './healthKit';
+
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+
+afterEach(() => jest.useRealTimers());
+
+test('words the panel for an empty store too, since a refusal looks the same', async () => {
+  await launchWithWatch();
+  expect(await screen.findByText(/Access is off, or Apple Health holds no workouts/)).toBeTruthy();
+  await tap('Settings');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test('does not take a store with other sports only for a refusal', async () => {
+  record('ride', 1, { sport: 'cycling' });
+  await launchWithWatch();
+  expect(await screen.findByText(/No runs with a route yet/)).toBeTruthy();
+});
+
+test('points at the switch for routes when no run has one, and imports once it is on', async () => {
+  const ids = Array.from({ length: 12 }, (_, index) => record(`run-${index}`, index + 1).id);
+  phone.areRoutesAllowed = false;
+  await launchWithWatch();
+  expect(await screen.findByText(/Allow Workout Routes in Health/)).toBeTruthy();
+
+  phone.areRoutesAllowed = true;
+  await returnToApp();
+  await expectImported(ids);
+});
+
+test('asks again for only the newest missing routes, unless the user refreshes', async () => {
+  for (let days = 1; days <= 30; days++) record(`run-${days}`, days, { points: [] });
+  await launchWithWatch();
+  await screen.findByText(/Your runs came without routes/);
+
+  phone.routeReads = [];
+  await returnToApp();
+  await pullToRefresh();
+  expect(phone.routeReads).toHaveLength(10 + 30);
+});
+
+test('gives up on a query that is never answered', async () => {
+  record('run', 1, { fault: 'silence' });
+  phone.isAllowed = true;
+  jest.useFakeTimers();
+  const failed = expect(healthKit.locations('run')).rejects.toThrow('did not answer');
+  await jest.advanceTimersByTimeAsync(60_000);
+  await failed;
+});

@@ -1,3 +1,4 @@
+import { config } from '../config';
 import type { Workout, WorkoutAccess } from '../device/workouts/workoutSource';
 import { persistedStore } from './persistedStore';
 
@@ -18,8 +19,11 @@ interface WorkoutLedger {
   storedCount: number;
 }
 
+// A cursor of the sample runs means nothing to a real health store, in the next build.
+const NAME = config.localMode ? 'sample-workouts' : 'workouts';
+
 /** How far the import from the watch has got. Like the runs, it belongs to the device. */
-export const useWorkoutLedger = persistedStore<WorkoutLedger>('workouts', {
+export const useWorkoutLedger = persistedStore<WorkoutLedger>(NAME, {
   access: 'unasked',
   cursor: null,
   waiting: [],

@@ -9,7 +9,7 @@ export const workouts: Catalogue['workouts'] = {
     promises: {
       readOnly: 'Die App liest nur und übernimmt nur Läufe',
       onDevice: 'Deine Läufe bleiben auf diesem Gerät',
-      sharing: 'Eine Route wird nur geteilt, wenn du sie hochlädst',
+      sharing: 'Nur du entscheidest, was geteilt wird',
     },
     proceed: 'Weiter',
     samples: 'Lokaler Modus: Fünf Beispielläufe ersetzen die Uhr.',

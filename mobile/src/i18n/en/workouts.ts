@@ -8,7 +8,7 @@ export const workouts = {
     promises: {
       readOnly: 'It only reads, and takes only runs',
       onDevice: 'Your runs stay on this device',
-      sharing: 'A route is shared only when you upload it',
+      sharing: 'Only you decide what is shared',
     },
     proceed: 'Continue',
     samples: 'Local mode: five sample runs stand in for a watch.',

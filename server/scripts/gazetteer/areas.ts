@@ -1,16 +1,24 @@
-import { bboxCentre, bboxContains, type Bbox } from '@running-routes/core/geo';
+import { bboxCentre } from '@running-routes/core/geo';
 import { groupBy, type Entry, type Settlement } from './entry';
 import { frameAround, totalPopulation } from './frames';
-import { listIn, readTable } from './sources';
+import { applyTable, listIn } from './sources';
 
 /** By the length of their admin code. An area counts for less than a town of its population. */
 const LEVELS = [
   { kind: 'country', penalty: 0, fewestTowns: 1 },
   { kind: 'region', penalty: 0.7, fewestTowns: 1 },
-  { kind: 'county', penalty: 1.2, fewestTowns: 5 },
+  { kind: 'county', penalty: 0.9, fewestTowns: 5 },
 ] as const;
-/** Travellers ask for these far more often than their population suggests. */
-const LANDSCAPE_IMPORTANCE = 5.3;
+/** Elsewhere the level below the region is a municipality, or a unit that no traveller names. */
+const KNOWN_FOR_COUNTIES = ['DE', 'ES', 'FR', 'GB', 'IE', 'IT', 'US'];
+/** Or "B" would suggest Brazil and Bangladesh before any city. */
+const HIGHEST_IMPORTANCE = 7;
+/** What people add to tell a region from its capital. */
+const REGION_TITLES: Record<string, (name: string) => string[]> = {
+  US: (name) => [`State of ${name}`, `Bundesstaat ${name}`],
+  CH: (name) => [`Kanton ${name}`, `Canton of ${name}`],
+  AT: (name) => [`Land ${name}`, `Bundesland ${name}`],
+};
 
 type Names = Pick<Entry, 'name' | 'germanName' | 'aliases' | 'otherNames' | 'code'>;
 
@@ -39,44 +47,29 @@ function namesOf(adminCode: string, areaNames: Map<string, string>): Names | und
   return { name, aliases: [bareName], otherNames: [], code: code?.[1] ?? code?.[2] };
 }
 
-function applyAreaNames(areas: Map<string, Entry>): void {
-  for (const [adminCode = '', name, germanName, aliases, code] of readTable('areas')) {
-    const area = areas.get(adminCode);
-    if (!area) throw new Error(`GeoNames has no area with the code ${adminCode}`);
+function applyAreaNames(areas: Entry[]): void {
+  const byCountry = groupBy(areas, ({ countryCode }) => countryCode);
+  applyTable('areas', ([countryCode = '', sourceName, name, germanName, aliases, code]) => {
+    const area = byCountry.get(countryCode)?.find((own) => !sourceName || own.name === sourceName);
+    if (!area) return false;
     area.aliases.push(area.name, area.germanName ?? area.name, ...listIn(aliases));
     area.name = name || area.name;
     area.germanName = germanName || area.germanName;
     area.code = code || area.code;
-  }
-}
-
-function readLandscapes(areas: Map<string, Entry>, towns: Settlement[]): Entry[] {
-  return readTable('landscapes').map(([adminCode = '', name = '', germanName, edges, aliases]) => {
-    const frame = listIn(edges).map(Number) as Bbox;
-    const parent = areas.get(adminCode);
-    const inside = towns.filter((town) => bboxContains(frame, town));
-    if (!parent || !inside.some(({ adminPath }) => adminPath.join('.').startsWith(adminCode))) {
-      throw new Error(`The frame of ${name} holds no town of ${adminCode}`);
-    }
-    return {
-      kind: 'landscape',
-      name,
-      germanName: germanName || name,
-      aliases: listIn(aliases),
-      otherNames: [],
-      countryCode: parent.countryCode,
-      population: 0,
-      importance: LANDSCAPE_IMPORTANCE,
-      parent,
-      frame,
-      ...bboxCentre(frame),
-    };
+    return true;
   });
 }
 
-/** Builds the countries, regions, counties and landscapes, and makes them the towns' parents. */
-export function buildAreas(largestFirst: Settlement[], areaNames: Map<string, string>): Entry[] {
-  const towns = largestFirst.filter(({ kind }) => kind === 'town');
+function addTitles(region: Entry): void {
+  const { name, germanName = name, countryCode } = region;
+  region.otherNames.push(
+    ...[name, germanName].flatMap((own) => REGION_TITLES[countryCode]?.(own) ?? []),
+  );
+  if (countryCode === 'US') region.aliases.push(`${name} State`);
+}
+
+/** Builds the countries, regions and counties, and makes them the parents of the towns (largest first). */
+export function buildAreas(towns: Settlement[], areaNames: Map<string, string>): Entry[] {
   const areas = new Map<string, Entry>();
   LEVELS.forEach(({ kind, penalty, fewestTowns }, level) => {
     const groups = groupBy(
@@ -87,6 +80,7 @@ export function buildAreas(largestFirst: Settlement[], areaNames: Map<string, st
       const [largest] = members;
       const names = namesOf(adminCode, areaNames);
       if (!names || !largest || members.length < fewestTowns) continue;
+      if (kind === 'county' && !KNOWN_FOR_COUNTIES.includes(largest.countryCode)) continue;
       const population = totalPopulation(members);
       const frame = frameAround(members, largest);
       const area: Entry = {
@@ -94,7 +88,7 @@ export function buildAreas(largestFirst: Settlement[], areaNames: Map<string, st
         ...names,
         countryCode: largest.countryCode,
         population,
-        importance: Math.log10(Math.max(population, 1000)) - penalty,
+        importance: Math.min(HIGHEST_IMPORTANCE, Math.log10(Math.max(population, 1000)) - penalty),
         parent: largest.parent,
         frame,
         ...bboxCentre(frame),
@@ -103,6 +97,7 @@ export function buildAreas(largestFirst: Settlement[], areaNames: Map<string, st
       for (const town of members) town.parent = area;
     }
   });
-  applyAreaNames(areas);
-  return [...areas.values(), ...readLandscapes(areas, towns)];
+  applyAreaNames([...areas.values()]);
+  for (const area of areas.values()) if (area.kind === 'region') addTitles(area);
+  return [...areas.values()];
 }

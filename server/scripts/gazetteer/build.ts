@@ -12,7 +12,8 @@ import {
 import { buildAreas } from './areas';
 import { joinDistrictsToCities } from './districts';
 import type { Entry } from './entry';
-import { subordinateAreasToTheirTowns } from './namesakes';
+import { readLandscapes } from './landscapes';
+import { subordinateAreasToTheirTowns, withoutDuplicates } from './namesakes';
 import { readSettlements } from './settlements';
 import { fetchSources } from './sources';
 import { keysOf } from './spellings';
@@ -54,26 +55,29 @@ function indexColumns(entries: Entry[], keysFor: (entry: Entry) => [string, Role
 function containerKeys(entry: Entry): [string, Role][] {
   const otherNames = entry.kind === 'town' ? [] : entry.otherNames;
   const aliases = entry.code ? [...entry.aliases, entry.code] : entry.aliases;
-  return [...keysOf({ ...entry, aliases, otherNames })].filter(([, role]) => role !== 'laterWords');
+  // "Münster Westfalen".
+  return [...keysOf({ ...entry, aliases, otherNames })].filter(
+    ([, role]) => role !== 'laterWords' || entry.kind === 'region',
+  );
 }
 
-const { placeRows, areaNames } = fetchSources();
-const settlements = readSettlements(placeRows);
+const sources = fetchSources();
+const settlements = readSettlements(sources);
 joinDistrictsToCities(settlements);
-const areas = buildAreas(settlements, areaNames);
 const towns = settlements.filter(({ kind }) => kind === 'town');
-const redundant = subordinateAreasToTheirTowns(towns, areas);
-const containers = new Set([...areas, ...settlements.map(({ parent }) => parent)]);
-const entries = [...areas, ...settlements].sort((a, b) => b.importance - a.importance);
+const areas = buildAreas(towns, sources.areaNames);
+const landscapes = readLandscapes(towns, areas);
+const cededKeys = subordinateAreasToTheirTowns(towns, areas);
+const entries = withoutDuplicates(
+  [...areas, ...landscapes, ...settlements].sort((a, b) => b.importance - a.importance),
+);
+const containers = new Set([...landscapes, ...entries.map(({ parent }) => parent)]);
 
 const nameIndex = indexColumns(entries, (entry) =>
-  redundant.has(entry) ? [] : [...keysOf(entry)],
+  [...keysOf(entry)].filter(([key]) => !cededKeys.get(entry)?.includes(key)),
 );
-await writeDataFile({
-  places: placeColumns(entries),
-  nameIndex,
-  containerIndex: indexColumns(entries, (entry) =>
-    containers.has(entry) ? containerKeys(entry) : [],
-  ),
-});
+const containerIndex = indexColumns(entries, (entry) =>
+  containers.has(entry) ? containerKeys(entry) : [],
+);
+await writeDataFile({ places: placeColumns(entries), nameIndex, containerIndex });
 console.log(`Wrote ${entries.length} places under ${nameIndex.placeIds.length} keys.`);

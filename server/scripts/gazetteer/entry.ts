@@ -23,6 +23,8 @@ export interface Entry extends LatLng {
 export interface Settlement extends Entry {
   /** GeoNames' codes from the country down to the municipality, as far as they are known. */
   adminPath: string[];
+  /** The source does not say whether it is a town or a district. */
+  isUnclassified?: boolean;
 }
 
 export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {

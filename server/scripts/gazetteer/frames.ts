@@ -11,8 +11,11 @@ import { roundedBbox } from '../../src/places/placeTable';
 
 type Inhabited = LatLng & { population: number };
 
-/** Beyond an empty belt this wide lie Alaska, the Canaries and the Azores, but not Corsica. */
-const OVERSEAS_GAP_M = 450_000;
+/**
+ * The empty belt beyond which a part is overseas grows with the area. These keep Corsica, Patagonia
+ * and Chukotka, and leave out Rodrigues, the Canaries and Alaska.
+ */
+const OVERSEAS_GAP = { shareOfExtent: 0.15, leastM: 250_000, mostM: 520_000 };
 /** Malaysia's part of Borneo is far away too, but holds more people than this. */
 const LARGEST_OVERSEAS_SHARE = 0.1;
 const MARGIN_SHARE = 0.04;
@@ -26,9 +29,13 @@ export function totalPopulation(towns: Inhabited[]): number {
 function withoutOutliers(towns: Inhabited[], metresAlong: (town: LatLng) => number): Inhabited[] {
   const sorted = towns.toSorted((a, b) => metresAlong(a) - metresAlong(b));
   const total = totalPopulation(sorted);
+  const positions = sorted.map(metresAlong);
+  const extentM = (positions.at(-1) ?? 0) - (positions[0] ?? 0);
+  const { shareOfExtent, leastM, mostM } = OVERSEAS_GAP;
+  const widestGapM = Math.min(mostM, Math.max(leastM, extentM * shareOfExtent));
   let [first, passed] = [0, 0];
   for (const [index, town] of sorted.entries()) {
-    if (metresAlong(town) - metresAlong(sorted[index - 1] ?? town) > OVERSEAS_GAP_M) {
+    if (metresAlong(town) - metresAlong(sorted[index - 1] ?? town) > widestGapM) {
       if (passed < total * LARGEST_OVERSEAS_SHARE) first = index;
       else if (total - passed < total * LARGEST_OVERSEAS_SHARE) return sorted.slice(first, index);
     }

@@ -17,6 +17,8 @@ const LINKING_WORDS = new Set(
     ' ',
   ),
 );
+const GENERIC_WORDS = new Set(['state', 'city', 'region', 'province', 'district', 'county']);
+const TITLE = /^(Ostseebad|Nordseebad|Seebad|Hansestadt|Lutherstadt|City of) | City$/;
 const LATER_WORDS_FROM_POPULATION = 5000;
 
 /** The ways of typing one name. Queries are only folded, so every variant needs its own key. */
@@ -30,24 +32,28 @@ function spellingsOf(name: string): string[] {
   });
 }
 
-/** "Halle" for "Halle (Saale)", "Freiburg" and "Freiburg Breisgau" for "Freiburg im Breisgau". */
+/** "Halle" for "Halle (Saale)"; "Weil", "Weil Rhein" and "Weil a. Rhein" for "Weil am Rhein". */
 function shortFormsOf(name: string): string[] {
-  const words = keyWords(name);
-  const firstLink = words.findIndex((word, index) => index > 0 && LINKING_WORDS.has(word));
-  const forms = [...name.split(' / '), name.replace(/\s*[(/,].*/, '')].flatMap(spellingsOf);
-  if (firstLink < 0) return forms;
-  const unlinked = spellingsOf(name).flatMap((spelling) => {
-    const spelled = spelling.split(' ');
-    return [spelled.slice(0, firstLink), spelled.filter((word) => !LINKING_WORDS.has(word))];
-  });
-  return [...forms, ...unlinked.map((form) => form.join(' '))];
+  const isLink = (word: string, index: number): boolean => index > 0 && LINKING_WORDS.has(word);
+  const unlinked = spellingsOf(name)
+    .map((spelling) => spelling.split(' '))
+    .filter((words) => words.some(isLink))
+    .flatMap((words) => [
+      words.slice(0, words.findIndex(isLink)),
+      words.filter((word, index) => !isLink(word, index)),
+      words.map((word, index) => (isLink(word, index) ? word.charAt(0) : word)),
+    ]);
+  const parts = [...name.split(' / '), name.replace(/\s*[(/,].*/, ''), name.replace(TITLE, '')];
+  return [...parts.flatMap(spellingsOf), ...unlinked.map((words) => words.join(' '))];
 }
 
 /** "Godesberg" for "Bad Godesberg". */
 function endingsOf(spelling: string): string[] {
   const words = spelling.split(' ');
   return words.flatMap((word, index) =>
-    index > 0 && word.length >= 4 && !LINKING_WORDS.has(word) ? words.slice(index).join(' ') : [],
+    index > 0 && word.length >= 4 && !LINKING_WORDS.has(word) && !GENERIC_WORDS.has(word)
+      ? words.slice(index).join(' ')
+      : [],
   );
 }
 
@@ -69,4 +75,11 @@ export function keysOf(entry: Entry): Map<string, Role> {
     for (const key of keys) if (key && !roles.has(key)) roles.set(key, role);
   }
   return roles;
+}
+
+export function isKnownAs(entry: Entry, name: string): boolean {
+  const wanted = keyWords(name).join();
+  return [entry.name, ...entry.aliases, ...entry.otherNames].some(
+    (own) => keyWords(own).join() === wanted,
+  );
 }

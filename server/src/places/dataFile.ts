@@ -10,7 +10,7 @@ const FORMAT_VERSION = 1;
 export const UNITS_PER_DEGREE = 10_000;
 export const NO_PARENT = -1;
 
-/** A landscape is an island, a lake or a holiday area: it has a frame, and is nobody's parent. */
+/** A landscape is an island, lake, holiday area or park: it has a frame, and is nobody's parent. */
 export const KINDS = ['district', 'town', 'county', 'region', 'country', 'landscape'] as const;
 export type Kind = (typeof KINDS)[number];
 
@@ -67,7 +67,7 @@ export async function readDataFile(): Promise<GazetteerData> {
 export async function writeDataFile(data: GazetteerData): Promise<void> {
   const bytes = serialize({ version: FORMAT_VERSION, ...data });
   const params = {
-    [constants.BROTLI_PARAM_QUALITY]: Number(process.env.Q ?? 10),
+    [constants.BROTLI_PARAM_QUALITY]: 10,
     [constants.BROTLI_PARAM_LGWIN]: 24,
   };
   await writeFile(DATA_FILE, brotliCompressSync(bytes, { params }));

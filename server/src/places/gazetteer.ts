@@ -5,7 +5,7 @@ import type {
   PlaceLabel,
   PlacesInViewQuery,
 } from '@running-routes/core/contract';
-import { bboxContains, type LatLng } from '@running-routes/core/geo';
+import type { LatLng } from '@running-routes/core/geo';
 import { readDataFile, type GazetteerData } from './dataFile';
 import { Matcher } from './matching';
 import { keyWords, NameIndex } from './nameIndex';
@@ -16,7 +16,8 @@ import { Surroundings } from './surroundings';
 const MAX_PLACES_IN_VIEW = 48;
 /** The work grows with the square of the words, and no place needs more. */
 const MAX_QUERY_WORDS = 10;
-const NEAR: Record<Language, string> = { en: 'near', de: 'bei' };
+const POSTCODE = /^\d{4,}$/;
+const HINTS = { en: { near: 'near', region: 'region' }, de: { near: 'bei', region: 'Region' } };
 
 export interface Town extends LatLng {
   name: string;
@@ -41,13 +42,15 @@ export class Gazetteer {
   }
 
   /** The places that a typed text may mean, best first. */
-  search({ q, lang, lat, lng }: GeocodeQuery): Place[] {
-    const words = keyWords(q).slice(0, MAX_QUERY_WORDS);
+  search(query: GeocodeQuery): Place[] {
+    const words = keyWords(query.q)
+      .filter((word) => !POSTCODE.test(word))
+      .slice(0, MAX_QUERY_WORDS);
     if (words.length === 0) return [];
-    const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
-    const ranking = new Ranking(this.places, near);
+    const ranking = new Ranking(this.places, query);
     this.matcher.match(words, ranking.add);
-    return this.describeApart(ranking.placeIds, lang);
+    if (ranking.placeIds.length === 0) this.matcher.matchCityAlone(words, ranking.add);
+    return this.describeApart(ranking.placeIds, query.lang);
   }
 
   /** The district and city, or the town, at a position. */
@@ -58,13 +61,7 @@ export class Gazetteer {
   /** The towns and districts worth naming on a map of this box, most important first. */
   inView({ bbox, lang }: PlacesInViewQuery): Place[] {
     const { places } = this;
-    const found: Place[] = [];
-    for (let id = 0; id < places.count && found.length < MAX_PLACES_IN_VIEW; id++) {
-      if (bboxContains(bbox, places.position(id)) && places.isSettlement(id)) {
-        found.push(places.describe(id, lang));
-      }
-    }
-    return found;
+    return places.settlementsIn(bbox, MAX_PLACES_IN_VIEW).map((id) => places.describe(id, lang));
   }
 
   /** Every town, most important first. Districts are left out, so nobody is counted twice. */
@@ -81,16 +78,25 @@ export class Gazetteer {
     }
   }
 
-  /** Namesakes in one region are told apart by a larger town: "bei Passau, Bayern". */
+  /** Tells namesakes apart: "Salzburg (Region)" beside its capital, "bei Passau, Bayern". */
   private describeApart(ids: number[], lang: Language): Place[] {
-    const described = ids.map((id) => ({ id, place: this.places.describe(id, lang) }));
-    const rowOf = ({ name, region, country }: Place): string => [name, region, country].join();
-    return described.map(({ id, place }) => {
-      const namesakes = described.filter((other) => rowOf(other.place) === rowOf(place));
-      const neighbour = namesakes.length > 1 ? this.surroundings.largerNeighbour(id) : undefined;
+    const { places } = this;
+    const rows = ids.map((id) => ({ id, place: places.describe(id, lang) }));
+    return rows.map(({ id, place }) => {
+      const { name, region, countryCode } = place;
+      const namesakes = rows.filter(
+        (other) =>
+          other.id !== id && other.place.name === name && other.place.countryCode === countryCode,
+      );
+      if (namesakes.some((other) => places.ancestor(other.id, 'region') === id && other.id < id)) {
+        return { ...place, name: `${name} (${HINTS[lang].region})` };
+      }
+      const needsHint =
+        places.isSettlement(id) && namesakes.some((other) => other.place.region === region);
+      const neighbour = needsHint ? this.surroundings.largerNeighbour(id) : undefined;
       if (neighbour === undefined) return place;
-      const hint = `${NEAR[lang]} ${this.places.name(neighbour, lang)}`;
-      return { ...place, region: place.region ? `${hint}, ${place.region}` : hint };
+      const hint = `${HINTS[lang].near} ${places.name(neighbour, lang)}`;
+      return { ...place, region: region ? `${hint}, ${region}` : hint };
     });
   }
 }

@@ -1,5 +1,5 @@
 import { bboxContains } from '@running-routes/core/geo';
-import type { Role } from './dataFile';
+import type { Kind, Role } from './dataFile';
 import type { NameIndex } from './nameIndex';
 import type { PlaceTable } from './placeTable';
 
@@ -19,13 +19,18 @@ const BEGINNING_FIT: Record<Role, number> = {
 const WHOLE_SHARE: Record<Role, number> = {
   name: 1,
   shortName: 0.95,
-  otherName: 0.55,
-  laterWords: 0.4,
+  otherName: 0.35,
+  laterWords: 0.3,
 };
 const MISTYPED_WHOLE_FIT = -1;
 const MISTYPED_BEGINNING_FIT = -3.5;
-const SHORTEST_MISTYPED_NAME = 4;
+const SHORTEST_MISTYPED_NAME = 3;
 const SHORTEST_MISTYPED_BEGINNING = 6;
+/** One, two and three letters suggest only that many of the most important places. */
+const BEGINNINGS_AMONG = [4000, 20_000, 80_000];
+const MISTYPED_BEGINNINGS_AMONG = 40_000;
+const SHORTEST_CITY_ALONE = 3;
+const SMALLEST_CITY_ALONE = 100_000;
 
 /** "Ham" is more likely on its way to "Hamburg" than "Essen" is to "Essendon". */
 function wholeNameBonus(text: string): number {
@@ -34,11 +39,12 @@ function wholeNameBonus(text: string): number {
 
 function matchName(index: NameIndex, text: string, onMatch: OnMatch): void {
   const bonus = wholeNameBonus(text);
-  index.find(text, true, (id, role, isWhole) =>
+  index.find(text, BEGINNINGS_AMONG[text.length - 1] ?? Infinity, (id, role, isWhole) =>
     onMatch(id, isWhole ? bonus * WHOLE_SHARE[role] : BEGINNING_FIT[role]),
   );
   if (text.length < SHORTEST_MISTYPED_NAME) return;
-  index.findMistyped(text, text.length >= SHORTEST_MISTYPED_BEGINNING, (id, role, isWhole) =>
+  const among = text.length >= SHORTEST_MISTYPED_BEGINNING ? MISTYPED_BEGINNINGS_AMONG : 0;
+  index.findMistyped(text, among, (id, role, isWhole) =>
     onMatch(id, (isWhole ? MISTYPED_WHOLE_FIT : MISTYPED_BEGINNING_FIT) + BEGINNING_FIT[role]),
   );
 }
@@ -104,6 +110,30 @@ export class Matcher {
     this.matchContainerFirst(words, onMatch);
   }
 
+  /**
+   * For a query that matches nothing: the city that it begins or ends with, as in "Heidelberg
+   * Altstadt". Not when the rest names an area, since "Paris, Japan" does not mean Paris in France.
+   */
+  matchCityAlone(words: string[], onMatch: OnMatch): void {
+    for (let cut = 1; cut < words.length; cut++) {
+      const halves = [words.slice(0, cut).join(' '), words.slice(cut).join(' ')];
+      for (const [city = '', rest = ''] of [halves, halves.toReversed()]) {
+        if (city.length < SHORTEST_CITY_ALONE || this.namesRegionOrCountry(rest)) continue;
+        this.names.find(city, 0, (id, role) => {
+          const isCity =
+            this.places.isSettlement(id) && this.places.population(id) >= SMALLEST_CITY_ALONE;
+          if (isCity && (role === 'name' || role === 'shortName')) onMatch(id, 0);
+        });
+      }
+    }
+  }
+
+  private namesRegionOrCountry(text: string): boolean {
+    const kinds: Kind[] = [];
+    this.containerNames.find(text, 0, (id) => kinds.push(this.places.kind(id)));
+    return kinds.includes('region') || kinds.includes('country');
+  }
+
   /** "Berlin Mitte", "Mallorca Sóller". */
   private matchContainerFirst(words: string[], onMatch: OnMatch): void {
     for (let cut = 1; cut < words.length; cut++) {
@@ -111,7 +141,7 @@ export class Matcher {
       // "La", "St" and "El" begin names far more often than they are codes.
       if (text.length <= 2) continue;
       const containers = new Containers(this.places);
-      this.containerNames.find(text, false, (id) => containers.add(id, 0));
+      this.containerNames.find(text, 0, (id) => containers.add(id, 0));
       if (containers.isEmpty) continue;
       matchName(this.names, words.slice(cut).join(' '), containers.narrow(onMatch));
     }

@@ -1,14 +1,16 @@
 import type { Language, Place } from '@running-routes/core/contract';
-import { bboxAround, type Bbox, type LatLng } from '@running-routes/core/geo';
+import { bboxAround, bboxContains, type Bbox, type LatLng } from '@running-routes/core/geo';
 import { KINDS, NO_PARENT, UNITS_PER_DEGREE, type Kind, type PlaceColumns } from './dataFile';
 import { Lines } from './lines';
 
 /** Even a hamlet's frame has room for a run. */
 const SMALLEST_FRAME_RADIUS_M = 2000;
+const USUAL_DISTRICT_POPULATION = 5000;
 
 /** GeoNames has no outlines. This gives 1 km for 1,000 people, 5 km for 100,000, 13 km for Hamburg. */
 export function builtUpRadiusM(kind: Kind, population: number): number {
-  return (kind === 'district' ? 50 : 100) * Math.max(population, 500) ** 0.34;
+  if (kind === 'district') return 50 * (population || USUAL_DISTRICT_POPULATION) ** 0.34;
+  return 100 * Math.max(population, 500) ** 0.34;
 }
 
 export function roundedBbox(bbox: Bbox): Bbox {
@@ -74,6 +76,19 @@ export class PlaceTable {
   frame(id: number): Bbox {
     const radiusM = Math.max(this.radiusM(id), SMALLEST_FRAME_RADIUS_M);
     return this.columns.frames.get(id) ?? roundedBbox(bboxAround(this.position(id), radiusM));
+  }
+
+  /** The `limit` most important towns and districts in a box. */
+  settlementsIn(bbox: Bbox, limit: number): number[] {
+    const { lats } = this.columns;
+    const [south, north] = [bbox[1] * UNITS_PER_DEGREE, bbox[3] * UNITS_PER_DEGREE];
+    const ids: number[] = [];
+    for (let id = 0; id < lats.length && ids.length < limit; id++) {
+      const lat = lats[id] ?? 0;
+      if (lat < south || lat > north) continue;
+      if (bboxContains(bbox, this.position(id)) && this.isSettlement(id)) ids.push(id);
+    }
+    return ids;
   }
 
   /** A district's `region` begins with its city: "München, Bayern". */

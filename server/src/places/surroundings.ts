@@ -2,10 +2,14 @@ import type { Language, PlaceLabel } from '@running-routes/core/contract';
 import { metresBetween, type LatLng } from '@running-routes/core/geo';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
+import { keyWords } from './nameIndex';
 import type { PlaceTable } from './placeTable';
 
 const FAR_FROM_ANY_PLACE_KM = 30;
 const NEIGHBOURS_WEIGHED = 16;
+/** Or New York would claim Jersey City. */
+const WIDEST_PULL_M = 10_000;
+const EDGE_IN_RADII = 1.3;
 
 /** Finds the towns and districts around a position. */
 export class Surroundings {
@@ -27,8 +31,8 @@ export class Surroundings {
     const name = places.name(id, lang);
     const cityId = places.ancestor(id, 'town');
     const city = cityId === undefined ? name : places.name(cityId, lang);
-    // "Hamburg-Nord" names its city already.
-    const namesCity = `${name} `.replaceAll('-', ' ').startsWith(`${city.replaceAll('-', ' ')} `);
+    // "Hamburg-Nord" and "West End of London" name their city already.
+    const namesCity = ` ${keyWords(name).join(' ')} `.includes(` ${keyWords(city).join(' ')} `);
     return {
       placeName: namesCity ? name : `${name}, ${city}`,
       countryCode: places.countryCode(id),
@@ -48,27 +52,31 @@ export class Surroundings {
 
   private settlementAt(position: LatLng): number | undefined {
     const { places } = this;
-    const neighbours = around(
+    const { lat, lng } = position;
+    const isSettlement = (id: number): boolean => places.isSettlement(id);
+    const nearest = around(
       this.tree,
-      position.lng,
-      position.lat,
+      lng,
+      lat,
       NEIGHBOURS_WEIGHED,
       FAR_FROM_ANY_PLACE_KM,
-      (id) => places.isSettlement(id),
-    ).map((id) => {
-      const awayM = metresBetween(position, places.position(id));
-      // A city reaches further from its centre than the village at its edge does.
-      return { id, awayM, remoteness: awayM / Math.sqrt(places.radiusM(id)) };
-    });
-    const [closest] = neighbours.sort((a, b) => a.remoteness - b.remoteness);
-    if (!closest) return undefined;
-    const cityId = places.ancestor(closest.id, 'town') ?? closest.id;
-    const district = neighbours.find(
-      ({ id, awayM }) => places.parent(id) === cityId && awayM <= 1.5 * places.radiusM(id),
+      isSettlement,
     );
-    if (district) return district.id;
-    // Between the districts that the data has, the city alone is the safer name.
-    const isInCity = metresBetween(position, places.position(cityId)) <= places.radiusM(cityId);
-    return isInCity ? cityId : closest.id;
+    const townOf = (id: number): number => places.ancestor(id, 'town') ?? id;
+    const candidates = [...new Set([...nearest, ...nearest.map(townOf)])]
+      .map((id) => {
+        const [awayM, radiusM] = [metresBetween(position, places.position(id)), places.radiusM(id)];
+        // A city reaches further from its centre than the village at its edge does.
+        const remoteness = awayM / Math.min(radiusM, WIDEST_PULL_M) ** 0.7;
+        return { id, remoteness, isInside: awayM <= radiusM * EDGE_IN_RADII };
+      })
+      .sort((a, b) => a.remoteness - b.remoteness);
+    if (!candidates[0]) return undefined;
+    const townId = townOf(candidates[0].id);
+    // Between the districts that the data has, the town alone is the safer name.
+    const district = candidates.find(
+      ({ id, isInside }) => isInside && places.parent(id) === townId,
+    );
+    return district?.id ?? townId;
   }
 }

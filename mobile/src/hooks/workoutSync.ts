@@ -77,10 +77,9 @@ export function useHasAskedForWorkouts(): boolean {
 export function useWorkoutSync(): {
   access: WorkoutAccess | 'unasked';
   progress: ImportProgress | null;
-  refresh: () => Promise<void>;
 } {
   const progress = useSyncState((state) => state.progress);
-  return { access: useWorkoutAccess(), progress, refresh: refreshWorkouts };
+  return { access: useWorkoutAccess(), progress };
 }
 
 /** Imports at launch, once the user has answered, and on every return to the app. */

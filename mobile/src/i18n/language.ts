@@ -6,10 +6,17 @@ import { en, type Catalogue } from './en';
 
 export const CATALOGUES: Record<Language, Catalogue> = { en, de };
 
-function languageFor(locale: User['locale']): Language {
-  if (locale !== 'system') return locale;
+let systemLanguage: Language | undefined;
+
+/** Asking the system is slow and every component wants to know, so one answer serves a whole render. */
+function readSystemLanguage(): Language {
+  void Promise.resolve().then(() => (systemLanguage = undefined));
   const preferred = getLocales().map(({ languageCode }) => languageCode);
   return preferred.find((code): code is Language => LANGUAGES.some((l) => l === code)) ?? 'en';
+}
+
+function languageFor(locale: User['locale']): Language {
+  return locale === 'system' ? (systemLanguage ??= readSystemLanguage()) : locale;
 }
 
 export function useActiveLanguage(): Language {

@@ -19,6 +19,9 @@ interface Props extends Pick<FlashListProps<Run>, 'refreshControl' | 'renderItem
 // FlashList would hold the top card in place, and so put a new run out of sight above it.
 const FOLLOW_THE_TOP = { disabled: true };
 
+/** In points. A browser's default is twice this, and each card beyond the screen slows a filter. */
+const DRAW_AHEAD = 250;
+
 function keyOf(run: Run): string {
   return run.id;
 }
@@ -41,6 +44,7 @@ export function RunList({ runs, header, empty, bottomInset = 0, ...rest }: Props
         data={runs}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={DRAW_AHEAD}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={Gap}

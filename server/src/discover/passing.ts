@@ -6,18 +6,23 @@ import {
   bboxWidth,
   decodePreview,
   lineTouchesBbox,
+  splitAtAntimeridian,
   type Bbox,
 } from '@running-routes/core/geo';
 import { sql } from 'kysely';
 import { runPrepared, type Database } from '../database';
-import { unpackGeometry } from '../routes/geometry';
+import { POINT_COUNT, sliceGeometry, unpackGeometry } from '../routes/geometry';
 import { mayTouch, type Sql } from './conditions';
+import { boxArrayLiteral } from './literals';
 import { sortAll, type Candidates } from './queries';
+import { COVER_PIECES } from './searchColumns';
 
 /** In degrees. A preview's points are points of the line, rounded by less than this. */
 const ROUNDING = 1e-5;
 /** Most near misses are ruled out in SQL, so the first batch usually has enough hits. */
-const FIRST_BATCH = 2 * MAX_RESULTS;
+const FIRST_BATCH = 3 * MAX_RESULTS;
+/** Reading a line is the costly step, so few are checked beyond the last that is listed. */
+const CHECKED_AT_ONCE = 60;
 
 function grownBy(view: Bbox, degrees: number): Bbox {
   const [west, south, , north] = view;
@@ -34,7 +39,25 @@ function plainlyInside(routes: readonly SearchableRoute[], view: Bbox): Searchab
   );
 }
 
-/** Of routes near the view, in order, at least the first `MAX_RESULTS + 1` that touch it. */
+/** Those pieces of the routes' lines whose box in `cover` meets the view. */
+function piecesNear(
+  db: Database,
+  ids: readonly string[],
+  view: Bbox,
+): Promise<{ id: string; points: Buffer }[]> {
+  const steps = sql`ceil(${POINT_COUNT}::float8 / ${sql.lit(COVER_PIECES)})::integer`;
+  const piece = sliceGeometry(sql`(number::integer - 1) * ${steps}`, sql`${steps} + 1`);
+  const parts = boxArrayLiteral(splitAtAntimeridian(grownBy(view, ROUNDING)));
+  return runPrepared(
+    db,
+    sql<{ id: string; points: Buffer }>`
+      select id, ${piece} as points
+      from routes join geometries on geometry_key = id,
+        unnest(cover) with ordinality as pieces (bounds, number)
+      where id = any(${ids}::uuid[]) and bounds && any(${parts}::box[])`,
+  );
+}
+
 async function keepTouching(
   db: Database,
   routes: readonly SearchableRoute[],
@@ -43,15 +66,8 @@ async function keepTouching(
   const touching = new Set(plainlyInside(routes, view).map(({ id }) => id));
   const doubtful = routes.map(({ id }) => id).filter((id) => !touching.has(id));
   if (doubtful.length > 0) {
-    const lines = await runPrepared(
-      db,
-      db
-        .selectFrom('geometries')
-        .select(['geometryKey', 'points'])
-        .where('geometryKey', '=', sql<string>`any(${doubtful}::uuid[])`),
-    );
-    for (const { geometryKey, points } of lines) {
-      if (lineTouchesBbox(unpackGeometry(points), view)) touching.add(geometryKey);
+    for (const { id, points } of await piecesNear(db, doubtful, view)) {
+      if (lineTouchesBbox(unpackGeometry(points), view)) touching.add(id);
     }
   }
   return routes.filter(({ id }) => touching.has(id));
@@ -66,7 +82,11 @@ export async function findPassing(
   const area = mayTouch(grownBy(view, ROUNDING));
   for (let count = FIRST_BATCH; ; count *= 4) {
     const near = await sortAll(candidates, area, key, count);
-    const touching = await keepTouching(candidates.db, near, view);
+    const touching: SearchableRoute[] = [];
+    for (let at = 0; at < near.length && touching.length <= MAX_RESULTS; at += CHECKED_AT_ONCE) {
+      const next = near.slice(at, at + CHECKED_AT_ONCE);
+      touching.push(...(await keepTouching(candidates.db, next, view)));
+    }
     if (touching.length > MAX_RESULTS || near.length < count) return touching;
   }
 }

@@ -1,16 +1,17 @@
-import { bboxOf, splitAtAntimeridian, type Bbox, type LatLng } from '@running-routes/core/geo';
+import { bboxOf, type Bbox, type LatLng } from '@running-routes/core/geo';
 import type { RoutesTable } from '../database';
 import { boxArrayLiteral } from './literals';
 import { wordsVector } from './words';
 
-const COVER_PIECES = 16;
+export const COVER_PIECES = 16;
 
-/** Small boxes that together hold the whole line. Each piece ends where the next begins. */
+/** One box for each piece of the line. A piece ends where the next begins. */
 function coverOf(points: readonly LatLng[]): Bbox[] {
   const steps = Math.ceil(points.length / COVER_PIECES);
   const boxes: Bbox[] = [];
   for (let first = 0; first < points.length - 1; first += steps) {
-    boxes.push(...splitAtAntimeridian(bboxOf(points.slice(first, first + steps + 1))));
+    const [west, south, east, north] = bboxOf(points.slice(first, first + steps + 1));
+    boxes.push(west <= east ? [west, south, east, north] : [-180, south, 180, north]);
   }
   return boxes;
 }

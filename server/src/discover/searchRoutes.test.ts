@@ -119,6 +119,7 @@ describe('searchRoutes gives what core defines', () => {
     ['a circle across the antimeridian', { lat: -16.8, lng: -180, sort: 'date' }],
     ['a view across the antimeridian', { bbox: [179.99, -17, -179.99, -16], sort: 'rating' }],
     ['a length too common for a shortlist', { bbox: [-180, -90, 180, 90], maxKm: 100 }],
+    ['the first of a long list by length', { q: 'l', maxKm: 100, sort: 'distance', order: 'desc' }],
     ['a length rare enough for one', { bbox: [-180, -90, 180, 90], minKm: 3, maxKm: 3 }],
   ])('for %s', async (_name, given) => {
     expect(await expectSameAsCore(given)).toBe(100);

@@ -6,13 +6,14 @@ import {
   type SearchArea,
 } from '@running-routes/core/filters';
 import { splitAtAntimeridian } from '@running-routes/core/geo';
+import { sql } from 'kysely';
 import type { Database } from '../database';
 import { allOf, matchesFilters, startsInBox, startsInCircle, type Sql } from './conditions';
 import { sortKey } from './keys';
 import { findNearest } from './nearest';
 import { findPassing } from './passing';
 import { walk, type Candidates } from './queries';
-import { chooseSource } from './shortlist';
+import { shortlistByLength } from './shortlist';
 
 export type SearchRoutes = typeof searchRoutes;
 
@@ -36,8 +37,14 @@ export async function searchRoutes(
 ): Promise<RouteResults> {
   const { area, words } = search;
   if (words?.length === 0) return { routes: [], more: false };
-  const source = await chooseSource(db, search);
-  const candidates = { db, source, filters: matchesFilters(search, blockedAuthorIds) };
+  const filters = matchesFilters(search, blockedAuthorIds);
+  const shortlist = await shortlistByLength(db, search);
+  if (shortlist && !shortlist.isComplete) {
+    const leading = await findStarting({ db, filters, source: shortlist.source }, search);
+    if (leading.length > MAX_RESULTS) return rankRoutes(leading, search);
+  }
+  const source = shortlist?.isComplete ? shortlist.source : sql`routes`;
+  const candidates = { db, filters, source };
   const starting = await findStarting(candidates, search);
   if (area.kind !== 'view' || starting.length >= MAX_RESULTS) return rankRoutes(starting, search);
   return rankRoutes(await findPassing(candidates, area.bbox, sortKey(search)), search);

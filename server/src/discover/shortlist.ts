@@ -9,6 +9,12 @@ export const LONGEST_SHORTLIST = 4000;
 /** In square degrees. A smaller area can be walked from end to end. */
 const LARGE_AREA = 100;
 
+export interface Shortlist {
+  source: Sql;
+  /** Otherwise the search is sorted by length, and these are the routes that come first. */
+  isComplete: boolean;
+}
+
 function squareDegrees(area: SearchArea): number {
   if (area.kind === 'everywhere') return Infinity;
   if (area.kind === 'circle') return Math.PI * (area.radiusM / METRES_PER_DEGREE) ** 2;
@@ -16,23 +22,30 @@ function squareDegrees(area: SearchArea): number {
 }
 
 /**
- * What a search selects from. The search index is laid out by place, so finding a rare length
- * in a large area would read most of it. Such routes are listed by length instead.
+ * The search index is laid out by place, so each part of it holds every length. In a large area,
+ * finding a rare length, or the shortest above a bound, would read most of it.
  */
-export async function chooseSource(db: Database, search: RouteSearch): Promise<Sql> {
-  const { minM, maxM, area } = search;
-  if ((minM ?? maxM) === undefined || squareDegrees(area) < LARGE_AREA) return sql`routes`;
-  const [shortlist] = await runPrepared<{ ids: string | null }>(
+export async function shortlistByLength(
+  db: Database,
+  search: RouteSearch,
+): Promise<Shortlist | undefined> {
+  const { minM, maxM, area, sort, order } = search;
+  if ((minM ?? maxM) === undefined || squareDegrees(area) < LARGE_AREA) return undefined;
+  const byLength = order === 'desc' ? sql`order by distance_m desc` : sql`order by distance_m`;
+  const isComplete = sql`count(*) < ${sql.lit(LONGEST_SHORTLIST)}`;
+  const [found] = await runPrepared<{ ids: string | null; isComplete: boolean }>(
     db,
     sql`
-      select array_agg(id)::text as ids from (
-        select * from (
+      select array_agg(id)::text as ids, ${isComplete} as is_complete from (
+        select id from (
           select * from routes where status = 'active'
             and distance_m between ${Math.ceil(minM ?? 0)} and ${Math.floor(maxM ?? 1e9)}
-          order by distance_m offset 0
-        ) by_length where ${hasTraits(search)} limit ${sql.lit(LONGEST_SHORTLIST + 1)}
-      ) matching having count(*) <= ${sql.lit(LONGEST_SHORTLIST)}`,
+          ${byLength} offset 0
+        ) in_range where ${hasTraits(search)}
+        ${byLength} fetch first ${sql.lit(LONGEST_SHORTLIST)} rows with ties
+      ) matching having ${isComplete} or ${sort === 'distance'}`,
   );
-  if (!shortlist) return sql`routes`;
-  return sql`(select * from routes where id = any(${shortlist.ids}::uuid[]) offset 0) routes`;
+  if (!found) return undefined;
+  const source = sql`(select * from routes where id = any(${found.ids}::uuid[]) offset 0) routes`;
+  return { source, isComplete: found.isComplete };
 }

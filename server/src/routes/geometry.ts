@@ -1,4 +1,5 @@
 import type { PublishedPoint } from '@running-routes/core/contract';
+import { sql, type RawBuilder } from 'kysely';
 
 /** The first byte. A new layout takes the next number, and `unpackGeometry` then reads both. */
 const FORMAT = 1;
@@ -29,4 +30,16 @@ export function unpackGeometry(bytes: Buffer): PublishedPoint[] {
     points.push(point);
   }
   return points;
+}
+
+/** In SQL: how many points `geometries.points` holds. */
+export const POINT_COUNT = sql<number>`(octet_length(points) / ${sql.lit(POINT_BYTES)})`;
+
+/** In SQL: some consecutive points of `geometries.points`, as a geometry of their own. */
+export function sliceGeometry(
+  first: RawBuilder<unknown>,
+  count: RawBuilder<unknown>,
+): RawBuilder<Buffer> {
+  const bytes = sql.lit(POINT_BYTES);
+  return sql`substr(points, 1, 1) || substr(points, 2 + (${first}) * ${bytes}, (${count}) * ${bytes})`;
 }

@@ -33,7 +33,7 @@ export const WORDS = [
   'Uferpromenadenweg',
 ];
 
-const DETOURS = 250;
+const DETOURS = 350;
 const DETOURED = { lat: 40, lng: -100 };
 
 export interface World {

@@ -4,6 +4,9 @@ export default `
     add column words tsvector not null,
     add column cover box[] not null;
 
+  -- Uncompressed, so that search can read a piece of a line without unpacking all of it.
+  alter table geometries alter points set storage external;
+
   -- Stereographic, so that a circle on the globe is a circle here. See discover/plane.ts.
   create function plane_point(lat float8, lng float8) returns point immutable parallel safe
     return point(

@@ -27,6 +27,8 @@ const settings: AppSettings = {
   localMode: LOCAL_MODE === 'on',
   supportEmail: SUPPORT_EMAIL,
   sentryDsn: SENTRY_DSN,
+  hasAndroidMapKey: !!GOOGLE_MAPS_API_KEY,
+  mapStyleUrl: process.env.MAP_STYLE_URL,
 };
 
 const config: ExpoConfig = {

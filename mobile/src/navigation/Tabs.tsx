@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { DiscoverScreen } from '../screens/signedIn/DiscoverScreen';
 import { MyRunsScreen } from '../screens/signedIn/MyRunsScreen';
 import { SettingsScreen } from '../screens/signedIn/SettingsScreen';
 import type { TabParams } from './screenParams';
@@ -11,6 +12,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="MyRuns" component={MyRunsScreen} />
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

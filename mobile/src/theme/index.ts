@@ -29,6 +29,24 @@ export const kindColours = {
 } as const;
 export type Kind = keyof typeof kindColours;
 
+/** What is drawn on a map, and the ground of the browser's own. */
+export const mapColours = {
+  land: '#172133',
+  water: '#0c2a47',
+  border: '#3b4a63',
+  town: '#33456633',
+  grid: '#94a3b814',
+  cityName: '#cbd5e1',
+  placeName: '#94a3b8',
+  hiddenArea: '#cbd5e133',
+  route: '#a78bfa',
+  /** The other routes, while one is selected. */
+  fadedRoute: '#a78bfa66',
+  selectedRoute: '#ede9fe',
+  pin: '#6d28d9',
+  selectedPin: '#7c3aed',
+} as const;
+
 /** Backgrounds for the icon tiles in Settings. */
 export const tileColours = {
   blue: '#2563eb',

@@ -2,7 +2,7 @@ import { counted } from '../plural';
 
 export const discover = {
   locked: 'Upload one route or get Pro to unlock',
-  lockedMessage: 'Discover runs on routes that runners share. Add one of yours to see them all.',
+  lockedMessage: 'Discover is made of routes that runners share. Add one of yours to see them all.',
   uploadRun: 'Upload a run',
   getPro: 'Get Pro',
 
@@ -12,8 +12,10 @@ export const discover = {
   youAreHere: 'Your location',
   startOf: (title: string) => `Start of ${title}`,
   routesStartHere: (count: number) => `${count} routes start here`,
-  locationDenied: 'Location access is off. Search for a place or move the map.',
-  locationUnavailable: "Couldn't find your location. Search for a place or move the map.",
+  location: {
+    denied: 'Location access is off. Search for a place or move the map.',
+    unavailable: "Couldn't find your location. Search for a place or move the map.",
+  },
 
   list: 'Routes',
   expandList: 'Show more of the list',
@@ -23,10 +25,10 @@ export const discover = {
   moreThan: (count: number) => `More than ${count} routes`,
   narrowDown: 'Zoom in or add a filter to see the rest.',
   worldwide: 'Top rated worldwide',
-  within: (distance: string) => `Within ${distance}`,
+  chooseAPlace: 'Search for a place, or move the map to where you want to run.',
+  within: (distance: string) => `within ${distance}`,
   showOnMap: (title: string) => `Show ${title} on the map`,
   away: (distance: string) => `${distance} away`,
-  notRated: 'Not rated yet',
   empty: 'No routes here yet — be the first to upload',
   widen: 'Search a wider area',
   lastResults: 'These are your last results.',
@@ -38,7 +40,7 @@ export const discover = {
     close: 'Close the search',
     places: 'Places',
     routes: 'Routes',
-    moreRoutes: 'Show more routes',
+    more: { places: 'Show more places', routes: 'Show more routes' },
     recent: 'Recent',
     clearRecent: 'Clear',
     clearRecentLabel: 'Clear recent searches',

@@ -35,7 +35,10 @@ test('mixed files are imported or skipped with the reason, and outlast a reload'
 test('importing, opening and exporting work offline', async ({ page, context }) => {
   await openMyRuns(page, { watchRuns: false });
   // The parsers follow a moment after the app has opened.
-  await page.waitForEvent('requestfinished', (request) => request.resourceType() === 'script');
+  await page.waitForFunction(
+    () =>
+      performance.getEntriesByType('resource').filter(({ name }) => /\.js$/.test(name)).length > 1,
+  );
   await context.setOffline(true);
   const titled = gpxOf(watchRun(1, 5000), '<name>Über &lt;Berg&gt; / Tal</name>');
   await readSummary(await importFiles(page, [pickedFile('run.gpx', titled)]));

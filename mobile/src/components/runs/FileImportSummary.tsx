@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dismissImportSummary, useFileImport } from '../../hooks/fileImport';
 import { failureMessage, useFigures, useText } from '../../i18n';
 import { colours, radius, space } from '../../theme';
-import { Button, Dialog, Icon, Notice, Text, type IconName } from '../ui';
+import { Button, Dialog, Icon, Notice, Tappable, Text, type IconName } from '../ui';
 import { skipGroups, type SkipGroup } from './skipGroups';
 
-const MOST_NAMES = 3;
+const FIRST_NAMES = 3;
+const MORE_NAMES = 50;
 
 function Total(props: { icon: IconName; label: string; count: number }): ReactElement {
   const count = useFigures().number(props.count);
@@ -23,6 +24,7 @@ function Total(props: { icon: IconName; label: string; count: number }): ReactEl
 function SkipReason({ reason, files }: SkipGroup): ReactElement {
   const text = useText().fileImport;
   const { number } = useFigures();
+  const [shown, setShown] = useState(FIRST_NAMES);
   // The workouts of an Apple Health export all have its name.
   const names = [...new Set(files)];
   return (
@@ -35,15 +37,17 @@ function SkipReason({ reason, files }: SkipGroup): ReactElement {
           {number(files.length)}
         </Text>
       </View>
-      {names.slice(0, MOST_NAMES).map((name) => (
+      {names.slice(0, shown).map((name) => (
         <Text key={name} variant="caption" colour={colours.mutedText}>
           {name}
         </Text>
       ))}
-      {names.length > MOST_NAMES && (
-        <Text variant="caption" colour={colours.mutedText}>
-          {text.andMore(number(names.length - MOST_NAMES))}
-        </Text>
+      {names.length > shown && (
+        <Tappable onPress={() => setShown(shown + MORE_NAMES)}>
+          <Text variant="small" colour={colours.link}>
+            {text.andMore(number(names.length - shown))}
+          </Text>
+        </Tappable>
       )}
     </View>
   );

@@ -10,7 +10,7 @@ const files = [1, 2, 3].map((seed) =>
 function options(controller = new AbortController()) {
   return {
     addRun: jest.fn(async () => 'added' as const),
-    onProgress: jest.fn<void, [FileProgress]>(),
+    onProgress: jest.fn<undefined, [FileProgress]>(),
     signal: controller.signal,
   };
 }

@@ -2,8 +2,8 @@ import { openDatabase } from './openDatabase';
 import { RunStorage } from './runStorage';
 
 export * from './newRuns';
-export { isDeletable, localDateOf, type DownloadedRun, type RecordedRun, type Run } from './run';
-export type { StoredRun } from './run';
+export { isDeletable, localDateOf } from './run';
+export type { DownloadedRun, RecordedRun, Run, StoredRun } from './run';
 export { DamagedRunError, type RunLibrary } from './runStorage';
 
 export const runStorage = new RunStorage(openDatabase);

@@ -20,7 +20,8 @@ async function migrate(db: SQLiteDatabase): Promise<void> {
 
 /** The caller makes one change at a time, as these transactions share a connection. */
 export async function openDatabase(): Promise<RunDatabase> {
-  const db = await openDatabaseAsync('runs.db');
+  // On Android, collecting an earlier handle would close a connection that the two shared.
+  const db = await openDatabaseAsync('runs.db', { useNewConnection: true });
   await migrate(db);
   return {
     readRows: () => db.getAllAsync<RunRow>('SELECT id, json FROM runs'),

@@ -62,6 +62,13 @@ describe.each(PLATFORMS)('runs in $name', ({ open, reset, fill, ...platform }) =
     expect(points.at(-1)!.lat).toBeCloseTo(first.points.at(-1)!.lat, 5);
   });
 
+  test('two first reads at once, as a link to a run makes, share one migration', async () => {
+    reset();
+    const fresh = new RunStorage(open);
+    const libraries = await Promise.all([fresh.readLibrary(), fresh.readLibrary()]);
+    expect(libraries).toMatchObject([{ runs: [] }, { runs: [] }]);
+  });
+
   test('a point takes at most 12 bytes', async () => {
     const packed = await (await open()).readPoints(first.run.id);
     expect(packed!.length / first.points.length).toBeLessThanOrEqual(12);

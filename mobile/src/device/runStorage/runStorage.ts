@@ -30,7 +30,7 @@ function decoded({ id, json }: RunRow): Run | undefined {
 
 /** Runs in and out of the platform's database, with every failure as an error that the app can word. */
 export class RunStorage {
-  private database?: RunDatabase;
+  private database?: Promise<RunDatabase>;
 
   constructor(private readonly open: () => Promise<RunDatabase>) {}
 
@@ -72,7 +72,7 @@ export class RunStorage {
     Failure: new (message: string, options: ErrorOptions) => Error,
   ): Promise<Result> {
     try {
-      return await work((this.database ??= await this.open()));
+      return await work(await (this.database ??= this.open()));
     } catch (cause) {
       // Browsers drop connections, so the next try opens a new one.
       this.database = undefined;

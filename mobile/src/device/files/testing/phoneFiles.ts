@@ -1,7 +1,7 @@
 /* expo-document-picker, expo-file-system and expo-sharing, on a cache folder in memory. */
 
 export const cache = new Map<string, Uint8Array>();
-export const shareAsync = jest.fn(async (_uri: string) => undefined);
+export const shareAsync = jest.fn<undefined, [uri: string]>();
 export const getDocumentAsync = jest.fn();
 
 /** What the user picks next. The picker copies it into the cache. */

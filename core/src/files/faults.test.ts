@@ -97,6 +97,11 @@ test.each([
   expect(await verdictsOf(file)).toEqual(['damaged']);
 });
 
+test('megabytes of padding change nothing', async () => {
+  const padded = gpxOf(POINTS).replace('<trkseg>', `<trkseg>${'\r\n'.repeat(2 ** 20)}`);
+  expect(await onlyRunIn(padded.replaceAll('<trkpt ', '<trkpt  '))).toEqual(await onlyRunIn(GPX));
+});
+
 test('a file that cannot be read says so', async () => {
   const read = () => Promise.reject(new Error('Permission denied'));
   expect(await verdictsOf({ name: 'a.gpx', size: 9, read })).toEqual(['cannot_open']);

@@ -1,7 +1,7 @@
-import { strFromU8 } from 'fflate';
 import { SaxesParser } from 'saxes';
 import { damaged, messageOf, Refusal } from './refusal';
-import { paced, pieces } from './streams';
+import { paced } from './streams';
+import { xmlText } from './xmlText';
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -17,28 +17,12 @@ export interface XmlReader<Result> {
   result(): Result;
 }
 
-const PIECE_BYTES = 32 * 1024;
+/** After this many tags of a piece that can't be skimmed, the parser takes the rest of it. */
 const MOST_MISSES = 64;
 // Far beyond any recording. Without them, memory could be many times the size of the file.
 const DEEPEST_NESTING = 64;
 const MOST_ATTRIBUTES = 256;
-
-/** Expo's TextDecoder knows only UTF-8, so the other encodings that XML names are done here. */
-function decoderFor(bytes: Uint8Array): (piece: Uint8Array) => string {
-  const head = strFromU8(bytes.subarray(0, 200), true);
-  if (/^(\xff\xfe|\xfe\xff)/.test(head)) {
-    const [low, high] = bytes[0] === 0xff ? [0, 1] : [1, 0];
-    return (piece) =>
-      Array.from({ length: piece.length >> 1 }, (_, index) =>
-        String.fromCharCode((piece[2 * index + low] ?? 0) | ((piece[2 * index + high] ?? 0) << 8)),
-      ).join('');
-  }
-  if (/^\s*<\?xml[^>]+encoding=["'](iso-8859-1|latin-?1|windows-1252)/i.test(head)) {
-    return (piece) => strFromU8(piece, true);
-  }
-  const decoder = new TextDecoder();
-  return (piece) => decoder.decode(piece, { stream: true });
-}
+const LONGEST_TEXT = 2 ** 20;
 
 function localName(name: string): string {
   return name.slice(name.indexOf(':') + 1);
@@ -54,11 +38,13 @@ export async function readXml<Result>(
   let reader: XmlReader<Result> | undefined;
   let text = '';
   let attributeCount = 0;
-  let hasStarted = false;
   let hasEnded = false;
   let written = 0;
   let lastTagEnd = -1;
 
+  const addText = (more: string): void => {
+    text += more;
+  };
   parser.on('error', (error) => {
     if (hasEnded) return;
     throw reader ? damaged(`line ${messageOf(error)}`) : new Refusal({ kind: 'not_a_recording' });
@@ -72,24 +58,26 @@ export async function readXml<Result>(
     if (++attributeCount > MOST_ATTRIBUTES) parser.fail('too many attributes.');
   });
   parser.on('opentag', (tag) => {
+    if (hasEnded) return;
     const name = localName(tag.name);
     reader?.open(name, tag.attributes, path[path.length - 1]);
     if (path.push(name) > DEEPEST_NESTING) parser.fail('nested too deeply.');
     text = '';
+    parser.on('text', addText);
     attributeCount = 0;
     lastTagEnd = parser.position;
   });
-  parser.on('text', (more) => (text += more));
-  parser.on('cdata', (more) => (text += more));
+  parser.on('cdata', addText);
   parser.on('closetag', () => {
+    if (hasEnded) return;
     const name = path.pop() ?? '';
     reader?.close?.(name, text, path[path.length - 1]);
     text = '';
-    hasEnded ||= path.length === 0;
+    hasEnded = path.length === 0;
     lastTagEnd = parser.position;
   });
 
-  /** Stops after each of the first few tags that the reader can't skim, to let it try again. */
+  /** Gives the parser one tag at a time, so that the reader can skim on from its end. */
   function write(more: string): void {
     let misses = 0;
     for (let at = 0; at < more.length;) {
@@ -106,12 +94,10 @@ export async function readXml<Result>(
     }
   }
 
-  const decode = decoderFor(bytes);
-  for await (const piece of paced(pieces(bytes, PIECE_BYTES))) {
-    // XML allows nothing before its declaration, but files have blank lines there.
-    const more: string = hasStarted ? decode(piece) : decode(piece).trimStart();
-    hasStarted ||= more !== '';
-    write(more);
+  for await (const piece of paced(xmlText(bytes))) {
+    // saxes gathers text only for a listener, and the next tag brings it back.
+    if (written - lastTagEnd > LONGEST_TEXT) parser.off('text');
+    write(piece);
     if (hasEnded) break;
   }
   parser.close();

@@ -31,11 +31,11 @@ export type Kind = keyof typeof kindColours;
 
 /** What is drawn on a map, and the ground of the browser's own. */
 export const mapColours = {
-  land: '#172133',
+  land: '#131c2e',
   water: '#0c2a47',
   border: '#3b4a63',
-  town: '#33456633',
-  grid: '#94a3b814',
+  town: '#3345661c',
+  grid: '#94a3b81a',
   cityName: '#cbd5e1',
   placeName: '#94a3b8',
   hiddenArea: '#cbd5e133',

@@ -18,6 +18,7 @@ interface Props {
   state: Exploration;
   routes: readonly RouteSummary[];
   cover: Cover;
+  sheetHeight: number;
   /** The size of the map's uncovered part. */
   open: Size;
   onSelect: (routeId: string) => void;
@@ -45,7 +46,7 @@ function useLines(routes: readonly RouteSummary[], selectedId: string | undefine
 
 /** The routes that were found, as lines with a pin at each start. */
 export function ResultsMap(props: Props): ReactElement {
-  const { state, routes, cover, open, onSelect, onZoomIn, onViewChange } = props;
+  const { state, routes, cover, sheetHeight, open, onSelect, onZoomIn, onViewChange } = props;
   const { frame, view, selectedId, position } = state;
   const text = useText().discover;
   const lines = useLines(routes, selectedId);
@@ -76,6 +77,7 @@ export function ResultsMap(props: Props): ReactElement {
       label={text.map}
       frame={frame}
       cover={cover}
+      footing={sheetHeight}
       lines={lines}
       pins={[...user, ...groupStarts(routes, view, open).map(pinFor)]}
       onLinePress={onSelect}

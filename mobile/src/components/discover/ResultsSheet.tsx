@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useText } from '../../i18n';
 import { space, TOUCH_TARGET } from '../../theme';
@@ -49,23 +49,27 @@ export function ResultsSheet(props: Props): ReactElement {
   );
   return (
     <HandleContent value={handle}>
-      <BottomSheet
-        index={STOPS.indexOf(stop)}
-        snapPoints={snapPoints}
-        onChange={(index) => onStopChange(STOPS[index] ?? 'half')}
-        animatedPosition={top}
-        animateOnMount={false}
-        enableDynamicSizing={false}
-        enableContentPanningGesture={false}
-        enableOverDrag={false}
-        handleComponent={Handle}
-        backgroundComponent={SheetBackground}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-      >
-        <Animated.View style={[styles.content, onScreen]}>{children}</Animated.View>
-      </BottomSheet>
+      <View style={styles.clip}>
+        <BottomSheet
+          // Leaves the clipping to us.
+          detached
+          index={STOPS.indexOf(stop)}
+          snapPoints={snapPoints}
+          onChange={(index) => onStopChange(STOPS[index] ?? 'half')}
+          animatedPosition={top}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          handleComponent={Handle}
+          backgroundComponent={SheetBackground}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+        >
+          <Animated.View style={[styles.content, onScreen]}>{children}</Animated.View>
+        </BottomSheet>
+      </View>
     </HandleContent>
   );
 }
@@ -81,4 +85,10 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET + space.gutter,
   },
   content: { flex: 1 },
+  clip: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'box-none',
+    // A browser scrolls even a `hidden` overflow to reveal a card, which would displace the sheet.
+    overflow: Platform.select({ web: 'clip', default: 'hidden' }) as ViewStyle['overflow'],
+  },
 });

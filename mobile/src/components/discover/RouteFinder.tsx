@@ -94,6 +94,7 @@ export function RouteFinder(): ReactElement {
           state={state}
           routes={routes}
           cover={cover}
+          sheetHeight={sheetHeight}
           open={open}
           onSelect={showInList}
           onZoomIn={zoomIn}
@@ -127,4 +128,4 @@ export function RouteFinder(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

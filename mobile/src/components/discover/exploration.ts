@@ -39,7 +39,7 @@ export type Move =
   | { type: 'select'; routeId: string | undefined; frame?: Bbox };
 
 /** Europe and North America: a phone's map can't show the whole world at once. */
-const FIRST_FRAME: Bbox = [-85, 25, 25, 60];
+const FIRST_FRAME: Bbox = [-88, 25, 32, 60];
 const WIDEN_FACTOR = 4;
 const WIDEST_VIEW_DEGREES = 120;
 const NEARBY = { framedRoutes: 6, roomM: 1200, closestFrameM: 2500 };

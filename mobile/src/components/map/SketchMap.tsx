@@ -47,7 +47,11 @@ function Drawing(props: MapProps & { size: Size }): ReactElement {
           </View>
         );
       })}
-      <ScaleBar view={viewOf(frame, open)} width={size.width} bottom={cover.bottom} />
+      <ScaleBar
+        view={viewOf(frame, open)}
+        width={size.width}
+        bottom={props.footing ?? cover.bottom}
+      />
     </>
   );
 }

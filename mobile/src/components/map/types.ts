@@ -41,6 +41,8 @@ export interface MapProps {
   /** The map moves to fit this box into its uncovered part whenever it is given a new one. */
   frame: Bbox;
   cover?: Cover;
+  /** Where the scale and credits stand above the map's foot, if not on `cover.bottom`. */
+  footing?: number;
   lines: readonly MapLine[];
   pins: readonly MapPin[];
   circles?: readonly MapCircle[];

@@ -21,6 +21,7 @@ const FILL = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 /** MapLibre, which draws the operator's style or, without one, a plain map of our own. */
 export function BrowserMap(props: Props): ReactElement {
   const { frame, cover = UNCOVERED, lines, pins, circles, size, still = false } = props;
+  const footing = props.footing ?? cover.bottom;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap>();
   const [view, setView] = useState<Bbox>();
@@ -59,9 +60,11 @@ export function BrowserMap(props: Props): ReactElement {
   }, []);
   useEffect(() => {
     map?.setPadding(cover);
-    const credits = container.current?.querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');
-    credits?.style.setProperty('bottom', `${cover.bottom}px`);
   }, [map, cover]);
+  useEffect(() => {
+    const credits = container.current?.querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');
+    credits?.style.setProperty('bottom', `${footing}px`);
+  }, [map, footing]);
   useEffect(() => {
     if (map) moveTo(map, frame);
   }, [map, frame, cover]);
@@ -77,7 +80,7 @@ export function BrowserMap(props: Props): ReactElement {
       <div ref={container} style={FILL} />
       {map && pins.map((pin, at) => <BrowserPin key={pin.id} map={map} pin={pin} zIndex={at} />)}
       {map?.getSource('land') && view && <Ground map={map} view={view} />}
-      {view && <ScaleBar view={view} width={size.width} bottom={cover.bottom} />}
+      {view && <ScaleBar view={view} width={size.width} bottom={footing} />}
     </>
   );
 }

@@ -35,9 +35,9 @@ export function createMap(container: HTMLElement, label: string, still: boolean)
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  map.on('styleimagemissing', ({ id }) => {
-    const image = id === GRID_IMAGE && gridImage();
-    if (image) map.addImage(id, image);
+  map.on('style.load', () => {
+    const image = gridImage();
+    if (image) map.addImage(GRID_IMAGE, image);
   });
 
   const showPlainStyle = (): void => void map.setStyle(withOverlays(plainStyle()), { diff: false });

@@ -65,9 +65,12 @@ const GROUND: LayerSpecification[] = [
     layout: {
       'text-field': ['get', 'name'],
       // A style without glyphs has its text drawn in the browser's own fonts.
-      'text-font': ['system-ui', 'sans-serif'],
+      'text-font': ['Roboto', 'Segoe UI', 'Helvetica Neue', 'Arial'],
       'text-size': ['case', ['get', 'isCity'], 14, 12],
-      'text-padding': 14,
+      // Below the spot, where a pin in the middle of town leaves it readable.
+      'text-anchor': 'top',
+      'text-offset': [0, 0.9],
+      'text-padding': 12,
       'text-max-width': 8,
       'symbol-sort-key': ['get', 'rank'],
     },

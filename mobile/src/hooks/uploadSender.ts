@@ -157,6 +157,8 @@ async function doWhatIsDue(key: UploadKey, dueBy: number): Promise<void> {
   } finally {
     useSending.setState({ [key.workoutHash]: false });
   }
+  // Cancelled meanwhile, by the user or because its run has gone.
+  if (uploadOf(key).withdrawal) await doWhatIsDue(key, Date.now());
 }
 
 const lastTurns = new Map<string, Promise<unknown>>();

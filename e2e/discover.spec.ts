@@ -153,7 +153,7 @@ test.describe('in Altona', () => {
     await expect(async () => {
       await page.mouse.wheel(0, 400);
       await expect(button(page, 'Search this area')).toBeVisible({ timeout: 2000 });
-    }).toPass();
+    }).toPass({ timeout: 15_000 });
   });
 
   test('offline, the last results stay and can be filtered', async ({ page, context, server }) => {

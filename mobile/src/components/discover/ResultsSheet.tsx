@@ -1,5 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useText } from '../../i18n';
@@ -8,6 +15,7 @@ import { SheetBackground, SheetHandle, Tappable } from '../ui';
 
 const STOPS = ['low', 'half', 'full'] as const;
 export type SheetStop = (typeof STOPS)[number];
+const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
 
 // The library takes its handle as a component, which would start afresh if made in each render.
 const HandleContent = createContext<ReactNode>(null);
@@ -31,6 +39,11 @@ export function ResultsSheet(props: Props): ReactElement {
   const text = useText().discover;
   const snapPoints = useMemo(() => STOPS.map((name) => heights[name]), [heights]);
   const top = useSharedValue(heights.screen - heights[stop]);
+  const container = useSharedValue({ height: heights.screen, offset: NO_OFFSET });
+  useEffect(
+    () => container.set({ height: heights.screen, offset: NO_OFFSET }),
+    [container, heights],
+  );
   const highestTop = heights.screen - heights.full;
   // The content is always as tall as at the highest stop; this keeps the list's end on screen.
   const onScreen = useAnimatedStyle(() => ({ paddingBottom: Math.max(0, top.get() - highestTop) }));
@@ -53,6 +66,9 @@ export function ResultsSheet(props: Props): ReactElement {
         <BottomSheet
           // Leaves the clipping to us.
           detached
+          // Takes our height. Its own measure is 0 under another screen, and it would sink.
+          $modal
+          containerLayoutState={container}
           index={STOPS.indexOf(stop)}
           snapPoints={snapPoints}
           onChange={(index) => onStopChange(STOPS[index] ?? 'half')}

@@ -24,7 +24,13 @@ export function PinFace({ pin }: { pin: MapPin }): ReactElement {
 export function Pin({ pin }: { pin: MapPin }): ReactElement {
   const { label, selected, onPress } = pin;
   return onPress ? (
-    <Tappable aria-label={label} aria-current={selected} tabIndex={-1} onPress={onPress}>
+    <Tappable
+      aria-label={label}
+      aria-current={selected}
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.active}
+    >
       <PinFace pin={pin} />
     </Tappable>
   ) : (
@@ -49,5 +55,6 @@ const styles = StyleSheet.create({
     borderColor: colours.text,
   },
   number: { paddingHorizontal: 2 },
+  active: { pointerEvents: 'auto' },
   passive: { pointerEvents: 'none' },
 });

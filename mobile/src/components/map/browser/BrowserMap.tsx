@@ -54,7 +54,13 @@ export function BrowserMap(props: Props): ReactElement {
     const opened = container.current && open(container.current);
     if (!opened) return;
     opened.on('style.load', () => setMap(opened));
-    opened.on('moveend', ({ originalEvent }) => reportView(opened, !!originalEvent));
+    // A move by a single notch of the wheel ends without its `originalEvent`.
+    let wasWheeled = false;
+    opened.on('wheel', () => (wasWheeled = true));
+    opened.on('moveend', ({ originalEvent }) => {
+      reportView(opened, wasWheeled || !!originalEvent);
+      wasWheeled = false;
+    });
     opened.on('click', (event) => pressLine(event));
     return () => opened.remove();
   }, []);

@@ -5,7 +5,14 @@ import { api } from '../api';
 import { showToast } from '../components/ui';
 import { currentText, useActiveLanguage } from '../i18n';
 import { usePreferences, type Preferences } from '../stores/preferences';
-import { beginSession, endSession, rememberUser, useSession } from '../stores/session';
+import {
+  beginSession,
+  currentUserId,
+  endSession,
+  rememberUser,
+  useSession,
+} from '../stores/session';
+import { forgetUploadsOf } from '../stores/uploadQueue';
 
 export const accountKeys = { me: ['account', 'me'] as const };
 
@@ -77,8 +84,9 @@ export async function signOut(): Promise<void> {
 }
 
 async function deleteAccount(): Promise<void> {
+  const userId = currentUserId();
   await api.accounts.deleteAccount();
-  await endSession();
+  await Promise.allSettled([endSession(), userId && forgetUploadsOf(userId)]);
   showToast({ message: currentText().settings.accountDeleted });
 }
 

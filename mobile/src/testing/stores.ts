@@ -1,0 +1,7 @@
+import type { StoreApi } from 'zustand';
+
+export const stores = new Set<StoreApi<unknown>>();
+
+export function resetStores() {
+  for (const store of stores) store.setState(store.getInitialState(), true);
+}

@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { ALTONA, expect, test } from './fixtures';
 import { openTab } from './steps/account';
+import { seriousIssues } from './steps/audit';
 import { drag, goToPlace, openDiscover, routeCards } from './steps/discover';
 import { openMyRuns, runCards } from './steps/runs';
 
@@ -15,13 +15,6 @@ function searchesOf(page: Page): URLSearchParams[] {
     if (pathname === '/routes') searches.push(searchParams);
   });
   return searches;
-}
-
-async function seriousIssues(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
 }
 
 test('acceptance 4: without Pro or an upload, Discover is locked', async ({ page }) => {

@@ -1,0 +1,106 @@
+import type { Locator } from '@playwright/test';
+import { createRequire } from 'node:module';
+import { ALTONA, expect, test } from './fixtures';
+import { newAddress, openTab } from './steps/account';
+import { clippedTexts, seriousIssues, shownTexts } from './steps/audit';
+import { routeCards } from './steps/discover';
+import { runCards } from './steps/runs';
+
+const load = createRequire(import.meta.url);
+const { de } = load('../mobile/src/i18n/de') as typeof import('../mobile/src/i18n/de');
+const { en } = load('../mobile/src/i18n/en') as typeof import('../mobile/src/i18n/en');
+
+function stringsOf(entry: unknown): string[] {
+  if (typeof entry === 'string') return [entry];
+  return entry && typeof entry === 'object' ? Object.values(entry).flatMap(stringsOf) : [];
+}
+
+const german = new Set(stringsOf(de));
+const onlyEnglish = new Set(stringsOf(en).filter((text) => !german.has(text)));
+
+test.use({
+  // A server of its own, since the walk uploads a route where other tests count them.
+  serverSettings: { SAMPLE_ROUTES: 'on' },
+  locale: 'de-DE',
+  viewport: { width: 320, height: 640 },
+  geolocation: ALTONA,
+  permissions: ['geolocation'],
+});
+
+test('every screen is German, accessible and unclipped on a small phone, in miles', async ({
+  page,
+}) => {
+  test.slow();
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+  const press = (name: string | RegExp) => button(name).click();
+  const openRow = (title: string) => press(new RegExp(`^${title}`));
+  const text = (words: string) => page.getByText(words).filter({ visible: true }).first();
+
+  const check = (screen: string, landmark: Locator) =>
+    test.step(screen, async () => {
+      // A trial click waits until the screen has stopped moving.
+      await landmark.click({ trial: true });
+      expect.soft(await seriousIssues(page), `${screen}: access`).toEqual([]);
+      const english = (await shownTexts(page)).filter((shown) => onlyEnglish.has(shown.trim()));
+      expect.soft(english, `${screen}: English`).toEqual([]);
+      expect.soft(await clippedTexts(page), `${screen}: clipped`).toEqual([]);
+    });
+
+  await page.goto('/');
+  await check('Sign-in', text(de.signIn.pitch.watch));
+  await page.getByLabel(de.signIn.email).fill(newAddress());
+  await press(de.signIn.sendCode);
+  await check('Code', button(de.signIn.resend));
+  await page.getByLabel(de.signIn.code, { exact: true }).fill('000000');
+  await check('Permission', text(de.workouts.permission.title));
+  await press(de.workouts.permission.allow);
+
+  await openTab(page, de.common.tabs.Settings);
+  await openRow(de.settings.units);
+  await page.getByRole('radio', { name: de.settings.unitNames.mi }).click();
+  await openTab(page, de.common.tabs.Discover);
+  await check('Discover, locked', text(de.discover.locked));
+
+  await openTab(page, de.common.tabs.MyRuns);
+  await check('My Runs', runCards(page, /\d,\d\d\smi/).first());
+  await press(de.filters.open(0));
+  await check('Filter Sheet of My Runs', text(de.filters.presets.mi.short));
+  await press(de.common.close);
+  await runCards(page).first().click();
+  await check('Run Detail', text(de.runs.duration));
+  await press(de.uploads.upload);
+  await check('Upload form', text(de.uploads.hideEnds));
+  await page.getByLabel(de.uploads.title, { exact: true }).fill('Feierabendrunde an der Elbe');
+  await press(de.uploads.upload);
+  await expect(button(de.uploads.view)).toBeVisible();
+  await press(de.common.back);
+
+  await openTab(page, de.common.tabs.Discover);
+  await check('Discover', routeCards(page, /\d\smi/).first());
+  await press(de.filters.open(0));
+  await check('Filter Sheet of Discover', text(de.filters.title.discover));
+  await press(de.common.close);
+  await page.getByRole('searchbox').fill('Volkspark');
+  await check('Search', page.getByRole('group', { name: de.discover.search.routes }));
+  await page
+    .getByRole('group', { name: de.discover.search.routes })
+    .getByRole('button')
+    .first()
+    .click();
+  await check('Shared Route Detail', button(de.sharedRoute.download));
+  await press(de.reports.title);
+  await check('Report dialog', text(de.reports.block));
+  await press(de.common.cancel);
+  await press(de.common.back);
+
+  await page.goto('/settings');
+  await check('Settings', text(de.settings.groups.account));
+  await openRow(de.settings.myUploads);
+  await check('My uploads', text('Feierabendrunde'));
+  await press(de.common.back);
+  await openRow(de.settings.hiddenRuns);
+  await check('Hidden runs', text(de.runs.noHiddenRuns));
+  await press(de.common.back);
+  await openRow(de.settings.pro);
+  await check('Pro', text(de.pro.offer));
+});

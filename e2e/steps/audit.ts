@@ -1,0 +1,41 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+export async function seriousIssues(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+}
+
+/** Every text that is drawn, spoken or shown as a field's hint. */
+export function shownTexts(page: Page): Promise<string[]> {
+  return page
+    .locator('body *:visible')
+    .evaluateAll((elements) =>
+      elements.flatMap((element) => [
+        ...[...element.childNodes].filter((node) => node instanceof Text).map(({ data }) => data),
+        ...['aria-label', 'placeholder'].flatMap((name) => element.getAttribute(name) ?? []),
+      ]),
+    );
+}
+
+/** Texts that overflow their own box, or pass a side of the screen where nothing scrolls. */
+export function clippedTexts(page: Page): Promise<string[]> {
+  return page
+    .locator('[dir="auto"]:visible:not([aria-hidden="true"], [aria-hidden="true"] *)')
+    .evaluateAll((texts) => {
+      const scrollsSideways = (element: Element | null): boolean =>
+        element !== null &&
+        (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      const isClipped = (text: Element): boolean => {
+        const { left, right } = text.getBoundingClientRect();
+        const losesLines =
+          getComputedStyle(text).overflowY !== 'visible' &&
+          text.scrollHeight > text.clientHeight + 2;
+        const leavesScreen = (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
+        return text.scrollWidth > text.clientWidth + 1 || losesLines || leavesScreen;
+      };
+      return texts.filter(isClipped).flatMap(({ textContent }) => textContent || []);
+    });
+}

@@ -15,6 +15,7 @@ import {
   type StoredRun,
 } from '../device/runStorage';
 import { markFavourite } from '../stores/favourites';
+import { cancelForEveryAccount } from '../stores/uploadQueue';
 import { queryClient } from './queryClient';
 
 export const runKeys = {
@@ -108,9 +109,11 @@ export function markHidden(runId: string, hidden: boolean): Promise<void> {
 }
 
 export function deleteRun(runId: string): Promise<void> {
-  return inTurn(async () => {
+  return inTurn(async (runs) => {
+    const run = runs.find(({ id }) => id === runId);
     await runStorage.remove(runId);
     replaceEntry(runId);
+    if (run?.source === 'recorded') await cancelForEveryAccount(run.workoutHash);
     // A star without its run is harmless, so a full device need not fail the deletion.
     await Promise.allSettled([markFavourite(runId, false)]);
   });

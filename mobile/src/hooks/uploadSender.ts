@@ -128,7 +128,8 @@ async function withdraw(key: UploadKey, withdrawal: Withdrawal): Promise<Withdra
     const [route] = await routesFor(key).mine(key.workoutHash);
     if (!route) {
       const dueAt = withdrawal.triedAt + LATE_ARRIVAL_MS;
-      return dueAt > Date.now() && !uploadOf(key).pending ? { ...withdrawal, dueAt } : undefined;
+      const mustWait = withdrawal.wasUntrimmed || !uploadOf(key).pending;
+      return dueAt > Date.now() && mustWait ? { ...withdrawal, dueAt } : undefined;
     }
     // Under another title it is not the cancelled try, but an upload from another device.
     if (route.title !== withdrawal.title) return undefined;

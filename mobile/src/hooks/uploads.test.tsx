@@ -251,6 +251,27 @@ describe('cancelling', () => {
     await pass(1);
     expect(titles()).toEqual(expected);
   });
+
+  it('withdraws a failed upload that had arrived when its run is deleted', async () => {
+    backend.loseNextAnswer(POST);
+    await submit();
+    for (let count = 0; count < 3; count++) backend.failNext(POST, 'unavailable');
+    for (const minutes of [1, 5, 30]) await pass(minutes);
+    expect([status().state, titles()]).toEqual(['failed', ['River loop']]);
+    await after(() => deleteRun(run.id));
+    await pass(1);
+    expect(titles()).toEqual([]);
+  });
+
+  it('lets a cancelled untrimmed try arrive before it sends the next', async () => {
+    backend.failNext(POST, 'unavailable');
+    await submit('Door to door', false);
+    await cancel();
+    await submit('Trimmed');
+    expect(tries()).toBe(1);
+    await pass(1);
+    expect(titles()).toEqual(['Trimmed']);
+  });
 });
 
 describe('accounts', () => {

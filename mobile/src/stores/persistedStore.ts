@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { onStoredElsewhere } from '../device/otherTabs';
 import { StorageError } from '../device/storageError';
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
@@ -29,6 +30,8 @@ export function persistedStore<State extends object>(
     persist(() => initial, { name, storage, skipHydration: true, ...upgrade }),
   );
   loaders.push(store.persist.rehydrate);
+  // A save writes the whole state, so a stale copy would undo what another tab stored.
+  onStoredElsewhere(name, store.persist.rehydrate);
 
   async function save(change: Partial<State>): Promise<void> {
     const before = store.getState();

@@ -30,6 +30,8 @@ export interface PendingUpload extends Schedule {
 export interface Withdrawal extends Schedule {
   title: string;
   triedAt: number;
+  /** The try shows the exact start and finish, so a later upload must not be mistaken for it. */
+  wasUntrimmed?: boolean;
 }
 
 export interface RunUpload {
@@ -82,11 +84,19 @@ export function dueAtOf({ withdrawal, pending }: RunUpload): number | undefined 
 
 function withdrawalOnCancel({ pending, withdrawal }: RunUpload): Withdrawal | undefined {
   if (pending?.triedAt === undefined) return withdrawal && { ...withdrawal, ...dueNow() };
-  return { title: pending.request.details.title, triedAt: pending.triedAt, ...dueNow() };
+  const { details, isTrimmed } = pending.request;
+  return { title: details.title, triedAt: pending.triedAt, wasUntrimmed: !isTrimmed, ...dueNow() };
 }
 
 export function cancelUpload(key: UploadKey): Promise<void> {
   return changeUpload(key, { pending: undefined, withdrawal: withdrawalOnCancel(uploadOf(key)) });
+}
+
+/** For a run that is deleted. A failed upload is never tried again, so it would not notice. */
+export async function cancelForEveryAccount(workoutHash: string): Promise<void> {
+  for (const userId of Object.keys(useUploadQueue.getState().byUserId)) {
+    if (uploadOf({ userId, workoutHash }).pending) await cancelUpload({ userId, workoutHash });
+  }
 }
 
 /** Replaces an upload that failed. One that is waiting or done stays, so a double tap adds nothing. */

@@ -27,7 +27,10 @@ export function RouteCard({ route, awayM = null, ...card }: Props): ReactElement
   const rating = ratingCount
     ? `${figures.number(ratingAvg, 1)} (${figures.number(ratingCount)})`
     : ratings.notRated;
-  const whereabouts = awayM === null ? route.placeName : discover.away(figures.distance(awayM, 1));
+  const whereabouts =
+    awayM === null
+      ? route.placeName
+      : discover.away(figures.distance(awayM, 1).replace(' ', '\u00a0'));
   const joined = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
   return (
     <Card

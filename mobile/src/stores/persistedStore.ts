@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { onStoredElsewhere } from '../device/otherTabs';
 import { StorageError } from '../device/storageError';
 
@@ -19,13 +19,30 @@ export async function loadPersistedStores(): Promise<void> {
   await Promise.all(loaders.map(async (load) => load()));
 }
 
+/** zustand takes a failed read for an empty store, and would then write over what is there. */
+function guardedStorage(): StateStorage<Promise<void>> {
+  let readFailed = false;
+  return {
+    async getItem(key) {
+      const [read] = await Promise.allSettled([AsyncStorage.getItem(key)]);
+      readFailed = read.status === 'rejected';
+      return read.status === 'fulfilled' ? read.value : null;
+    },
+    async setItem(key, value) {
+      if (readFailed) throw new Error(`${key} could not be read, so it must not be replaced`);
+      await AsyncStorage.setItem(key, value);
+    },
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  };
+}
+
 /** A zustand store of plain data in AsyncStorage. Change its shape with `version` and `migrate`. */
 export function persistedStore<State extends object>(
   name: string,
   initial: State,
   upgrade: { version: number; migrate?: (stored: unknown, from: number) => State } = { version: 1 },
 ): PersistedStore<State> {
-  const storage = createJSONStorage<State>(() => AsyncStorage);
+  const storage = createJSONStorage<State>(guardedStorage);
   const store = create<State>()(
     persist(() => initial, { name, storage, skipHydration: true, ...upgrade }),
   );

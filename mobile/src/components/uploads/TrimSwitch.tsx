@@ -1,5 +1,5 @@
 import { pathLengthM } from '@running-routes/core/geo';
-import type { PublishedLine } from '@running-routes/core/sharing';
+import { ALWAYS_HIDDEN_M, type PublishedLine } from '@running-routes/core/sharing';
 import type { ReactElement } from 'react';
 import { useFigures, useText } from '../../i18n';
 import { Notice, SwitchRow } from '../ui';
@@ -12,12 +12,17 @@ interface Props {
 
 export function TrimSwitch({ line, isTrimmed, onChange }: Props): ReactElement {
   const words = useText().uploads;
-  const distance = useFigures().distance(pathLengthM(line.points));
+  const figures = useFigures();
+  const distance = figures.distance(pathLengthM(line.points));
   return (
     <>
       <SwitchRow
         label={words.hideEnds}
-        hint={isTrimmed ? words.hiddenHint(distance) : words.shownHint(distance)}
+        hint={
+          isTrimmed
+            ? words.hiddenHint(figures.height(ALWAYS_HIDDEN_M), distance)
+            : words.shownHint(distance)
+        }
         value={isTrimmed}
         onChange={onChange}
       />

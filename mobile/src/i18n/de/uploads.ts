@@ -4,7 +4,7 @@ export const uploads: Catalogue['uploads'] = {
   formTitle: 'Route hochladen',
   upload: 'Hochladen',
   hideEnds: 'Start und Ziel verbergen',
-  hiddenHint: (distance) => `Jeweils mindestens 100 m. Andere sehen ${distance}.`,
+  hiddenHint: (hidden, distance) => `Jeweils mindestens ${hidden}. Andere sehen ${distance}.`,
   shownHint: (distance) => `Andere sehen die ganzen ${distance}.`,
   shownWarning:
     'Alle sehen genau, wo du gestartet und angekommen bist. Ist das dein Zuhause, sehen sie, wo du wohnst.',

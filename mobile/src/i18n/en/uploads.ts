@@ -2,7 +2,8 @@ export const uploads = {
   formTitle: 'Upload route',
   upload: 'Upload',
   hideEnds: 'Hide start and finish',
-  hiddenHint: (distance: string): string => `At least 100 m each. Others see ${distance}.`,
+  hiddenHint: (hidden: string, distance: string): string =>
+    `At least ${hidden} each. Others see ${distance}.`,
   shownHint: (distance: string): string => `Others see the whole ${distance}.`,
   shownWarning:
     'Everyone will see exactly where you started and finished. If that is your home, they will see where you live.',

@@ -1,9 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { canDiscover } from '@running-routes/core/contract';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { LockPanel } from '../../components/discover/LockPanel';
 import { RouteFinder } from '../../components/discover/RouteFinder';
 import { useAccount } from '../../hooks/account';
 
 export function DiscoverScreen(): ReactElement {
-  return canDiscover(useAccount()) ? <RouteFinder /> : <LockPanel />;
+  const isUnlocked = canDiscover(useAccount());
+  const isFocused = useIsFocused();
+  const [wasOpen, setWasOpen] = useState(false);
+  // An upload unlocks this tab in the background. The finder asks for the location, so it waits
+  // until the tab is looked at.
+  const isOpen = isUnlocked && (isFocused || wasOpen);
+  if (isOpen !== wasOpen) setWasOpen(isOpen);
+  return isOpen ? <RouteFinder /> : <LockPanel />;
 }

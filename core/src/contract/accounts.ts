@@ -34,13 +34,12 @@ const emailSchema = z
 
 export const codeRequestSchema = z.object({
   email: emailSchema,
-  /** The mail's language. Defaults to the request's `Accept-Language`. */
+  /** The language of the mail, and of a new user's name. Defaults to the request's `Accept-Language`. */
   lang: languageSchema.optional(),
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
-export const signInRequestSchema = z.object({
-  email: emailSchema,
+export const signInRequestSchema = codeRequestSchema.extend({
   // People paste "123 456". A store reviewer's configured code is longer than six digits.
   code: z
     .string()

@@ -33,6 +33,12 @@ describe('a code', () => {
     expect((await server.as(first.body.token).get('/me')).body).toEqual(first.body.user);
   });
 
+  it('names a new user in their language', async () => {
+    const code = await askForCode();
+    const { body } = await server.nobody.post('/auth/verify', { email, code, lang: 'de' });
+    expect(body.user.displayName).toMatch(/^Lauffan \d{4}$/);
+  });
+
   it('works once, even when it is sent several times at once', async () => {
     const code = await askForCode();
     const answers = await Promise.all([1, 2, 3].map(() => verify(code)));

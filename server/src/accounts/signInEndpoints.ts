@@ -64,9 +64,10 @@ export function signInEndpoints(app: App, dependencies: Dependencies): void {
     },
     async (request) => {
       if (!(await isRightCode(request))) throw new Refusal('wrong_code', { field: 'code' });
+      const { email, lang = preferredLanguage(request) } = request.body;
       return inTransaction(db, async (trx) => {
-        await forgetCodesSent(trx, request.body.email);
-        const userId = await accountFor(trx, request.body.email);
+        await forgetCodesSent(trx, email);
+        const userId = await accountFor(trx, email, lang);
         const token = await startSession(trx, mode, userId);
         return { token, user: await readUser(trx, mode, userId) };
       });

@@ -1,11 +1,13 @@
 import { randomInt } from 'node:crypto';
-import type { ProfileChange, User } from '@running-routes/core/contract';
+import type { Language, ProfileChange, User } from '@running-routes/core/contract';
 import type { Selectable } from 'kysely';
 import type { Database, UsersTable } from '../database';
 import { Refusal } from '../http/refusal';
 import type { Mode } from '../settings';
 
 type UserRow = Selectable<UsersTable>;
+
+const NEWCOMER: Record<Language, string> = { en: 'Runner', de: 'Lauffan' };
 
 export function proSince(
   row: Pick<UserRow, 'proPurchasedAt' | 'testProPurchasedAt'>,
@@ -33,11 +35,15 @@ export async function readUser(db: Database, mode: Mode, userId: string): Promis
 }
 
 /** The id of the address's account, which its first sign-in creates. */
-export async function accountFor(db: Database, email: string): Promise<string> {
+export async function accountFor(
+  db: Database,
+  email: string,
+  lang: Language = 'en',
+): Promise<string> {
   const { id } = await db
     .insertInto('users')
     // Other runners see the name, so it gives nothing of the address away.
-    .values({ email, displayName: `Runner ${randomInt(1000, 10_000)}` })
+    .values({ email, displayName: `${NEWCOMER[lang]} ${randomInt(1000, 10_000)}` })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();

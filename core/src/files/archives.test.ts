@@ -8,6 +8,7 @@ import {
   gpxOf,
   healthEvent,
   healthExport,
+  healthLeg,
   healthRoute,
   healthWorkout,
   heartbeat,
@@ -182,6 +183,43 @@ describe("Apple Health's export", () => {
       const read = (offset: number, length: number) => file.read(offset, Math.min(length, most));
       expect(await outcomesOf({ ...file, read })).toEqual([whole]);
     }
+  });
+
+  test('leaves out the way home after a pause that was never resumed', async () => {
+    const xml = runWith(healthEvent('Pause', POINTS[400]!.t) + inlineRoute(POINTS));
+    expect((await onlyRunIn(xml)).facts.pointCount).toBe(401);
+  });
+
+  describe('of a multisport workout', () => {
+    const race = straightRun(1800);
+    const ride = healthLeg(race.slice(500, 1201), { WalkingRunning: 1.1, Cycling: 20 });
+    const raceWith = (...legs: string[]) => {
+      const inside = `<MetadataEntry key="HKTimeZone" value="Asia/Tokyo"/>
+        <MetadataEntry key="HKElevationAscended" value="90000 cm"/>
+        ${legs.join('')}${healthRoute('race.gpx')}`;
+      const totals = 'duration="30" durationUnit="min"';
+      const xml = healthExport(healthWorkout('SwimBikeRun', START_TIME, inside, totals));
+      return exportZip(xml, { 'race.gpx': gpxOf(race) });
+    };
+
+    test('takes the running legs, each with its own totals', async () => {
+      const zip = raceWith(
+        healthLeg(race.slice(0, 401), { WalkingRunning: 1.25 }),
+        healthLeg(race.slice(400, 501), { WalkingRunning: 0.3 }),
+        ride,
+        healthLeg(race.slice(1200, 1301), {}),
+        healthLeg(race.slice(1300), { WalkingRunning: 1.55 }),
+      );
+      const common = { utcOffsetMin: 540, elevationGainM: 0 };
+      expect(await outcomesOf(zip)).toMatchObject([
+        { facts: { ...common, startedAt: START_TIME, distanceM: 1250, pointCount: 401 } },
+        { facts: { ...common, startedAt: race[1300]!.t, distanceM: 1550, durationSec: 500 } },
+      ]);
+    });
+
+    test('is skipped as another sport when it has none', async () => {
+      expect(await verdictsOf(raceWith(ride))).toEqual(['other_sport']);
+    });
   });
 
   test('keeps the runs before a cut, and does not take the remaining routes for runs', async () => {

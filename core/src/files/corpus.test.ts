@@ -12,7 +12,7 @@ const corpus = process.env.RUN_CORPUS;
 const EXCEPTIONS: Record<string, string> = {
   'apple-gpxoptim/route_2020-07-12_1.51pm.gpx': 'too_fast',
   'apple-healthkit-to-sqlite/apple_health_export/export.xml': 'route_file_missing',
-  // Bytes are missing a tenth of the way in, and the rest can't be decoded.
+  // Copied as text somewhere, which turned each CR LF in it into LF.
   'fitparse/strava-android-app-201.10-b1218918.fit': 'damaged',
 };
 

@@ -1,6 +1,6 @@
 import FitParser from 'fit-file-parser';
 import type { RoutePoint } from '../geo';
-import type { Pause } from '../runs';
+import { pausesBetween, type TimerEvent } from '../runs';
 import { fitBatches } from './fitBatches';
 import { checkLimit } from './refusal';
 import { sportNamed, type Sport } from './sports';
@@ -35,17 +35,12 @@ function utcOffsetOf({ activity }: Decoded): number | undefined {
   return offsetMin !== 0 && Math.abs(offsetMin) <= FURTHEST_ZONE_MIN ? offsetMin : undefined;
 }
 
-function pausesIn(events: NonNullable<Decoded['events']>): Pause[] {
-  const pauses: Pause[] = [];
-  let stoppedAt: number | undefined;
-  for (const { event_type: type, timestamp } of events) {
-    const time = millis(timestamp);
-    if (String(type).startsWith('stop')) stoppedAt ??= time;
-    if (type !== 'start') continue;
-    if (stoppedAt !== undefined && time !== undefined) pauses.push({ from: stoppedAt, to: time });
-    stoppedAt = undefined;
-  }
-  return pauses;
+function timerEventsIn({ events = [] }: Decoded): TimerEvent[] {
+  return events.flatMap(({ event, event_type: type, timestamp }) => {
+    const [isStop, time] = [String(type).startsWith('stop'), millis(timestamp)];
+    const isTimer = event === 'timer' && (isStop || type === 'start');
+    return isTimer && time !== undefined ? { isStop, time } : [];
+  });
 }
 
 /** Each session lasts until the next begins, which holds even where a watch's own ends are off. */
@@ -74,7 +69,7 @@ export async function readFit(bytes: Uint8Array): Promise<Workout[]> {
   const parser = new FitParser();
   const points: RoutePoint[] = [];
   const sessions: Session[] = [];
-  const timerEvents: NonNullable<Decoded['events']> = [];
+  const timerEvents: TimerEvent[] = [];
   const whole: Workout = { points };
 
   for await (const batch of paced(fitBatches(bytes))) {
@@ -89,12 +84,12 @@ export async function readFit(bytes: Uint8Array): Promise<Workout[]> {
     for (const session of decoded.sessions ?? []) {
       if (sessions.length < MOST_SESSIONS) sessions.push(session);
     }
-    for (const event of decoded.events ?? []) if (event.event === 'timer') timerEvents.push(event);
+    for (const event of timerEventsIn(decoded)) timerEvents.push(event);
     const course = decoded.messages?.course?.[0];
     whole.title ??= course?.name;
     whole.sport ??= sportOf(decoded.sports?.[0]?.sport ?? course?.sport);
     whole.utcOffsetMin ??= utcOffsetOf(decoded);
   }
-  whole.pauses = pausesIn(timerEvents);
+  whole.pauses = pausesBetween(timerEvents);
   return sessions.length > 0 ? splitIntoLegs(whole, sessions) : [whole];
 }

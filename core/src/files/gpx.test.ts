@@ -167,6 +167,20 @@ describe('the sport', () => {
     });
   });
 
+  test.each([
+    ['<name>Morning Ride</name>', 'other_sport'],
+    ['<name>Evening E-Bike Ride</name>', 'other_sport'],
+    ['<name><![CDATA[Cycling 8/31/19 12:35 pm]]></name>', 'other_sport'],
+    ['<name>Walking 31.08.19 12:35</name>', 'other_sport'],
+    ['<name>Morning Ride</name><type>9</type>', 'imported'],
+    ['<name>Morning Run</name>', 'imported'],
+    ['<name>Bike path to the lake</name>', 'imported'],
+    ['<name>Morning loop on the bike path</name>', 'imported'],
+    ['<name>Thames Walk 8/31/19</name>', 'imported'],
+  ])('is read from a title only when an app made it up: %s', async (header, verdict) => {
+    expect(await verdictsOf(gpxOf(straightRun(20), header))).toEqual([verdict]);
+  });
+
   test('is judged by speed when the file names none', async () => {
     expect(await verdictsOf(gpxOf(straightRun(900, { metresPerSec: 8 })))).toEqual(['too_fast']);
   });

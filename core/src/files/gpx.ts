@@ -1,6 +1,6 @@
 import type { RoutePoint } from '../geo';
 import { checkLimit } from './refusal';
-import { sportNamed } from './sports';
+import { otherSportInTitle, sportNamed } from './sports';
 import { numberIn, timeIn, utcOffsetIn } from './values';
 import type { Workout } from './workout';
 import type { XmlReader } from './xml';
@@ -116,7 +116,10 @@ export function gpxReader(): XmlReader<Workout[]> {
     result() {
       // Beside a track, a route is the plan for it.
       const outings = joinOutings(tracks.length > 0 ? tracks : routes);
-      return outings.map((outing) => ({ ...outing, title: outing.title?.trim() || fileTitle }));
+      return outings.map((outing) => {
+        const title = outing.title?.trim() || fileTitle;
+        return { ...outing, title, sport: outing.sport ?? otherSportInTitle(title ?? '') };
+      });
     },
   };
 }

@@ -1,11 +1,11 @@
 import type { RoutePoint } from '../geo';
 import { skipped, type ImportOutcome } from '../runs';
 import { workoutElements } from './healthElements';
-import { healthWorkoutReader, type HealthWorkout } from './healthWorkout';
+import { healthWorkoutReader, type HealthWorkout, type RunningLeg } from './healthWorkout';
 import { readWorkouts } from './readWorkouts';
 import { checkLimit, outcomeOfError } from './refusal';
 import { paced, type ByteStream } from './streams';
-import { finishWorkout } from './workout';
+import { finishWorkout, type Workout } from './workout';
 import { readXml } from './xml';
 
 /** A route file that came with the export. */
@@ -37,11 +37,22 @@ async function readRoutes(files: readonly RouteFile[]): Promise<RoutePoint[]> {
     });
 }
 
-async function finish(workout: HealthWorkout, files: readonly RouteFile[]): Promise<ImportOutcome> {
-  const mayBeRun = !workout.sport || workout.sport === 'running';
-  if (!mayBeRun || workout.routePaths.size === 0) return finishWorkout(workout);
-  if (files.length === 0) return skipped({ kind: 'route_file_missing' });
-  return finishWorkout({ ...workout, points: await readRoutes(files) });
+function cutOut({ points, pauses, utcOffsetMin }: Workout, leg: RunningLeg): Workout {
+  const { endedAt, ...totals } = leg;
+  const during = points.filter(({ t = NaN }) => t >= leg.startedAt && t <= endedAt);
+  return { ...totals, sport: 'running', points: during, pauses, utcOffsetMin };
+}
+
+async function finish(
+  workout: HealthWorkout,
+  files: readonly RouteFile[],
+): Promise<ImportOutcome[]> {
+  const { sport, routePaths, runningLegs } = workout;
+  if (sport && sport !== 'running' && runningLegs.length === 0) return [finishWorkout(workout)];
+  if (routePaths.size > 0 && files.length === 0) return [skipped({ kind: 'route_file_missing' })];
+  const whole = routePaths.size > 0 ? { ...workout, points: await readRoutes(files) } : workout;
+  const runs = runningLegs.length > 0 ? runningLegs.map((leg) => cutOut(whole, leg)) : [whole];
+  return runs.map(finishWorkout);
 }
 
 /** An outcome for each workout that is a run or has a route; yoga and the like are passed over. */
@@ -51,16 +62,16 @@ export async function* readHealthExport(
 ): AsyncGenerator<HealthOutcome> {
   for await (const element of paced(workoutElements(paced(stream)))) {
     let files: RouteFile[] = [];
-    let outcome: ImportOutcome;
+    let outcomes: ImportOutcome[];
     try {
       const workout = await readXml(element, healthWorkoutReader);
       const hasRoute = workout.routePaths.size > 0 || workout.points.length > 0;
       if (!hasRoute && workout.sport !== 'running') continue;
       files = [...workout.routePaths].flatMap((path) => claimRouteFile(path) ?? []);
-      outcome = await finish(workout, files);
+      outcomes = await finish(workout, files);
     } catch (error) {
-      outcome = outcomeOfError(error);
+      outcomes = [outcomeOfError(error)];
     }
-    yield { ...outcome, file: files[0]?.name };
+    for (const outcome of outcomes) yield { ...outcome, file: files[0]?.name };
   }
 }

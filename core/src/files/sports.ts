@@ -49,3 +49,13 @@ export function sportNamed(name: string): Sport | undefined {
   if (/^\d+$/.test(words)) return STRAVA_SPORTS[words];
   return SPORT_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
 }
+
+/** Strava's "Morning Ride" and Runkeeper's "Cycling 8/31/19 12:35 pm". */
+const MADE_UP_TITLE =
+  /^(?:Morning|Lunch|Afternoon|Evening|Night) ((?:[\w-]+ ){0,2}Ride|Walk|Hike|Swim)$|^(Cycling|Mountain Biking|Walking|Hiking|Swimming) \d+[/.-]\d+[/.-]\d+ \d+:\d\d/;
+
+/** Only a title that an app made up counts, as a runner's own may well be "Bike path". */
+export function otherSportInTitle(title: string): Sport | undefined {
+  const [, byStrava, byRunkeeper] = MADE_UP_TITLE.exec(title) ?? [];
+  return sportNamed(byStrava ?? byRunkeeper ?? '');
+}

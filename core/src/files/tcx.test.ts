@@ -36,6 +36,14 @@ test('takes only the running leg of a multisport session', async () => {
   expect((await onlyRunIn(file)).facts.startedAt).toBe(SECOND[0]!.t);
 });
 
+test('does not take the swim of a triathlon, which TCX calls "Other", for a run', async () => {
+  const file = tcxFile(
+    `<MultiSportSession><FirstSport>${tcxActivity('Other', tcxLap(FIRST))}</FirstSport>`,
+    `<NextSport>${tcxActivity('Running', tcxLap(SECOND))}</NextSport></MultiSportSession>`,
+  );
+  expect((await onlyRunIn(file)).facts.startedAt).toBe(SECOND[0]!.t);
+});
+
 test('"Other" names no sport, "Biking" does, and a treadmill has no route', async () => {
   const fileOfSport = (sport: string) => tcxFile(tcxActivity(sport, tcxLap(FIRST)));
   expect(await verdictsOf(fileOfSport('Other'))).toEqual(['imported']);

@@ -38,7 +38,7 @@ export function tcxReader(): XmlReader<Workout[]> {
   }
 
   return {
-    open(name, attributes) {
+    open(name, attributes, parent) {
       if (name === 'Trackpoint') {
         point = { lat: NaN, lng: NaN };
       } else if (name === 'Track') {
@@ -48,7 +48,10 @@ export function tcxReader(): XmlReader<Workout[]> {
         tracksInLap = 0;
         readTime(attributes.StartTime);
       } else if (WORKOUT_ELEMENTS.has(name)) {
-        workout = { points: [], sport: sportNamed(attributes.Sport ?? name) };
+        // TCX has no word for swimming, so a leg that names no sport is no running leg.
+        const isLeg = parent === 'FirstSport' || parent === 'NextSport';
+        const sport = sportNamed(attributes.Sport ?? '') ?? (isLeg ? 'other' : undefined);
+        workout = { points: [], sport };
       }
     },
     close(name, text, parent) {

@@ -4,3 +4,4 @@ export * from './packing';
 export * from './recording';
 export * from './sameRun';
 export * from './skipping';
+export * from './timer';

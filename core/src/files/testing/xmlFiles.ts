@@ -116,6 +116,17 @@ export function healthEvent(type: 'Pause' | 'Resume', time?: number): string {
   return `<WorkoutEvent type="HKWorkoutEventType${type}" date="${appleDate(time)}"/>`;
 }
 
+/** One leg of a multisport workout, with a distance such as `Cycling` in km for each sport. */
+export function healthLeg(points: RoutePoint[], distances: Record<string, number>): string {
+  const statistics = Object.entries(distances).map(
+    ([kind, km]) =>
+      `<WorkoutStatistics type="HKQuantityTypeIdentifierDistance${kind}" sum="${km}" unit="km"/>`,
+  );
+  const dates = `startDate="${appleDate(points[0]?.t)}" endDate="${appleDate(points.at(-1)?.t)}"`;
+  const duration = `duration="${(points.length - 1) / 60}" durationUnit="min"`;
+  return `<WorkoutActivity ${dates} ${duration}>${statistics.join('')}</WorkoutActivity>`;
+}
+
 export function healthRoute(name: string): string {
   return `<WorkoutRoute sourceName="Watch"><FileReference path="/workout-routes/${name}"/></WorkoutRoute>`;
 }

@@ -1,4 +1,4 @@
-import { utcOffsetInZone, type Pause } from '@running-routes/core/runs';
+import { pausesBetween, utcOffsetInZone, type Pause } from '@running-routes/core/runs';
 import { unitsToMetres } from '@running-routes/core/units';
 import * as Linking from 'expo-linking';
 import { healthKit, type HealthKitWorkout } from './healthKit';
@@ -12,11 +12,13 @@ function timeOf(date: string): number {
 }
 
 function pausesOf({ workoutEvents, end }: HealthKitWorkout): Pause[] {
-  return workoutEvents.flatMap(({ eventType, startDate }, index) => {
-    if (eventType !== 'pause') return [];
-    const resumed = workoutEvents.slice(index).find((event) => event.eventType === 'resume');
-    return { from: timeOf(startDate), to: timeOf(resumed?.startDate ?? end) };
-  });
+  const events = workoutEvents
+    .filter(({ eventType }) => eventType === 'pause' || eventType === 'resume')
+    .map(({ eventType, startDate }) => ({
+      isStop: eventType === 'pause',
+      time: timeOf(startDate),
+    }));
+  return pausesBetween(events, timeOf(end));
 }
 
 function isOutdoorRun({ activityId, tracked, metadata }: HealthKitWorkout): boolean {

@@ -12,25 +12,38 @@ export interface LocalServer {
   stop(): Promise<void>;
 }
 
-async function launch(settings: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/commands/local.ts'], {
-    cwd: ROOT,
+export interface Launched {
+  url: string;
+  /** Resolves with the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Starts a server, and waits until it prints its URL. */
+export async function launch(
+  [command, ...args]: [string, ...string[]],
+  settings: Record<string, string>,
+  cwd = ROOT,
+): Promise<Launched> {
+  const child = spawn(command, args, {
+    cwd,
     env: { ...process.env, DATABASE_URL: undefined, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'exit').then(([code]) => code);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (output) => {
       const printed = /http:\/\/[\w.]+:\d+/.exec(String(output));
       if (printed) resolve(printed[0]);
     });
-    void exited.then(([code]) => reject(new Error(`The server exited with ${code}`)));
+    exited.then((code) => reject(new Error(`The server exited with ${code}`)), reject);
   });
-  const stop = async () => {
-    child.kill();
-    await exited;
+  return {
+    url,
+    stop(signal) {
+      child.kill(signal);
+      return exited;
+    },
   };
-  return { url, stop };
 }
 
 /** The real server in local mode, as its own process with an empty database and a free port. */
@@ -39,13 +52,18 @@ export async function startLocalServer(
 ): Promise<LocalServer> {
   const folder = await mkdtemp(join(tmpdir(), 'running-routes-'));
   const withData = { DATA_DIR: join(folder, 'data'), ...settings };
-  let running = await launch({ ...withData, PORT: '0' });
+  const launchOn = (PORT: string) =>
+    launch([process.execPath, '--import', 'tsx', 'server/src/commands/local.ts'], {
+      ...withData,
+      PORT,
+    });
+  let running = await launchOn('0');
   const { url } = running;
   return {
     url,
     async restart() {
       await running.stop();
-      running = await launch({ ...withData, PORT: new URL(url).port });
+      running = await launchOn(new URL(url).port);
     },
     async stop() {
       await running.stop();

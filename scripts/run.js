@@ -4,6 +4,12 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 /**
+ * For a step that comes before output that other programs read.
+ * @type {import('node:child_process').SpawnSyncOptions}
+ */
+export const STDERR_ONLY = { stdio: ['ignore', 2, 2] };
+
+/**
  * Runs a step to its end, and stops the script when the step fails.
  * @param {string} command
  * @param {string[]} args

@@ -2,5 +2,5 @@
 import { join } from 'node:path';
 import { ROOT } from './run.js';
 
-process.env.WEB_DIR ??= join(ROOT, 'mobile/dist/web');
+process.env.WEB_DIR ||= join(ROOT, 'mobile/dist/web');
 await import('../server/src/commands/local');

@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import { existsSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { buildSync } from 'esbuild';
 import { afterAll, onTestFinished } from 'vitest';
+import { bundleCommand } from '../../scripts/bundle';
 import { Client, type Runner, type Transport } from './client';
 
 type Command = 'local' | 'serve' | 'move';
@@ -27,18 +27,8 @@ afterAll(() => rmSync(BUNDLES, { recursive: true, force: true }));
 /** One file starts in half the time that tsx takes, which counts for twenty restarts. */
 function bundle(command: Command): string {
   const outfile = join(BUNDLES, `${command}.js`);
-  if (existsSync(outfile)) return outfile;
-  buildSync({
-    entryPoints: [fileURLToPath(new URL(`../commands/${command}.ts`, import.meta.url))],
-    outfile,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: ['@electric-sql/pglite'],
-    banner: {
-      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-    },
-  });
+  const source = fileURLToPath(new URL(`../commands/${command}.ts`, import.meta.url));
+  if (!existsSync(outfile)) bundleCommand(source, outfile);
   return outfile;
 }
 

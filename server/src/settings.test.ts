@@ -11,6 +11,7 @@ it('needs nothing in local mode, and listens on this machine only', () => {
 it.each([
   [{ PORT: 'http' }, 'PORT must be a number'],
   [{ SAMPLE_ROUTES: 'maybe' }, 'SAMPLE_ROUTES must be on or off'],
+  [{ LOG_LEVEL: 'debug' }, 'LOG_LEVEL must be info, warn'],
   [{ DATABASE_URL: 'mysql://db' }, 'DATABASE_URL must look like'],
   [{ SMTP_URL: 'smtp://mail' }, 'MAIL_FROM is not set'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES must be'],

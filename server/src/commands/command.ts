@@ -1,6 +1,8 @@
 function explain(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
-  const reason = error.message || (error as NodeJS.ErrnoException).code || error.name;
+  const { code, port } = error as NodeJS.ErrnoException & { port?: number };
+  if (code === 'EADDRINUSE') return `Port ${port} is in use. Set PORT to another, or to 0 for any.`;
+  const reason = error.message || code || error.name;
   return error.cause ? `${reason}: ${explain(error.cause)}` : reason;
 }
 

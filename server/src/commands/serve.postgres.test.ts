@@ -27,6 +27,14 @@ it('refuses to start, naming each missing setting', async () => {
   ]);
 });
 
+it('says what to do when its port is taken', async () => {
+  const { settings } = await production();
+  const { port } = new URL((await runServer('serve', settings)).url);
+  const second = run('serve', { ...settings, PORT: port });
+  expect(await second.exited).toBe(1);
+  expect(second.output()).toContain(`Port ${port} is in use. Set PORT`);
+});
+
 it('shares migrations, codes, sessions and limits between two processes', async () => {
   const { mailbox, settings } = await production();
   const [one, two] = await Promise.all([

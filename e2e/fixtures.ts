@@ -1,6 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { join } from 'node:path';
-import { ROOT } from '../scripts/run.js';
+import { WEB_BUILD } from '../scripts/run.js';
 import { startLocalServer, type LocalServer } from './localServer';
 
 /** Near the fixed runs and the Hamburg samples. */
@@ -17,7 +16,7 @@ export const test = base.extend<object, WorkerFixtures>({
   serverSettings: [{}, { option: true, scope: 'worker' }],
   server: [
     async ({ serverSettings }, use) => {
-      const WEB_DIR = process.env.WEB_DIR ?? join(ROOT, 'mobile/dist/web');
+      const WEB_DIR = process.env.WEB_DIR ?? WEB_BUILD;
       const server = await startLocalServer({ WEB_DIR, ...serverSettings });
       await use(server);
       await server.stop();

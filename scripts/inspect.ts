@@ -4,21 +4,17 @@ import { readRuns, type FileOutcome } from '@running-routes/core/files';
 import { skipped } from '@running-routes/core/runs';
 import { defaultUpload, drawSecretShift, type SecretShift } from '@running-routes/core/sharing';
 import { openDiskFile } from './diskFile';
+import { readOrShowUsage } from './usage';
 
 const USAGE = 'Usage: npm run -s inspect -- [--share] FILE...';
 
 function readArguments(): { share: boolean; paths: string[] } {
-  try {
-    const { values, positionals } = parseArgs({
-      options: { share: { type: 'boolean', default: false } },
-      allowPositionals: true,
-    });
-    if (positionals.length === 0) throw new Error('Name at least one file.');
-    return { share: values.share, paths: positionals };
-  } catch (error) {
-    console.error(`${(error as Error).message}\n${USAGE}`);
-    process.exit(2);
-  }
+  const { values, positionals } = parseArgs({
+    options: { share: { type: 'boolean', default: false } },
+    allowPositionals: true,
+  });
+  if (positionals.length === 0) throw new Error('Name at least one file.');
+  return { share: values.share, paths: positionals };
 }
 
 async function* outcomesOf(path: string): AsyncGenerator<FileOutcome> {
@@ -53,7 +49,7 @@ function lineFor(outcome: FileOutcome, shift: SecretShift | undefined): object {
   };
 }
 
-const { share, paths } = readArguments();
+const { share, paths } = readOrShowUsage(USAGE, readArguments);
 // One for the whole call, as a phone has one for all its uploads.
 const shift = share ? drawSecretShift((words) => crypto.getRandomValues(words)) : undefined;
 

@@ -1,7 +1,9 @@
 import { spawnSync } from 'node:child_process';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+export const WEB_BUILD = join(ROOT, 'mobile/dist/web');
 
 /**
  * For a step that comes before output that other programs read.

@@ -1,6 +1,5 @@
 // Serves the API and the browser build in local mode.
-import { join } from 'node:path';
-import { ROOT } from './run.js';
+import { WEB_BUILD } from './run.js';
 
-process.env.WEB_DIR ||= join(ROOT, 'mobile/dist/web');
+process.env.WEB_DIR ||= WEB_BUILD;
 await import('../server/src/commands/local');

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import envPaths from 'env-paths';
 import { name, version } from '../../package.json';
+import { readOrShowUsage } from '../usage';
 
 // In the user's own folders, where no upgrade or uninstall of the package reaches it.
 const DEFAULT_DATA_DIR = envPaths(name, { suffix: '' }).data;
@@ -19,18 +20,11 @@ Settings are environment variables:
 
 The others are in ${fileURLToPath(new URL('../../../docs/server.md', import.meta.url))}`;
 
-function readArguments(): { help?: boolean; version?: boolean } {
-  try {
-    return parseArgs({
-      options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
-    }).values;
-  } catch (error) {
-    console.error(`${(error as Error).message}\n\n${HELP}`);
-    process.exit(2);
-  }
-}
-
-const asked = readArguments();
+const { values: asked } = readOrShowUsage(HELP, () =>
+  parseArgs({
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+  }),
+);
 if (asked.help) console.log(HELP);
 else if (asked.version) console.log(version);
 else {

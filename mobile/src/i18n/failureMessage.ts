@@ -1,3 +1,4 @@
+import { usePreferences } from '../stores/preferences';
 import { en, type Catalogue } from './en';
 import { currentText } from './language';
 
@@ -11,5 +12,6 @@ export function failureCode(error: unknown): FailureCode {
 
 /** Words anything that was thrown, by its `code`. */
 export function failureMessage(error: unknown, text: Catalogue = currentText()): string {
-  return text.errors[failureCode(error)];
+  const isInMiles = usePreferences.getState().units === 'mi';
+  return { ...text.errors, ...(isInMiles && text.errorsInMiles) }[failureCode(error)];
 }

@@ -1,3 +1,6 @@
+import { ROUTE_LIMITS } from '@running-routes/core/contract';
+import { usePreferences } from '../stores/preferences';
+import { failureMessage } from './failureMessage';
 import { figuresFor } from './figures';
 import { CATALOGUES } from './language';
 
@@ -27,6 +30,20 @@ test('figures follow the language and the units', () => {
   expect([english.height(48), german.height(400)]).toEqual(['48 m', '1.312 ft']);
   expect(german.date(new Date(2020, 2, 1), 'long')).toBe('Sonntag, 1. März 2020');
   expect(english.pace({ distanceM: 5240, durationSec: null })).toBeNull();
+});
+
+test.each(['en', 'de'] as const)('no error in %s names km to someone in miles', (language) => {
+  const text = CATALOGUES[language];
+  const { distance } = figuresFor(language, 'mi');
+  const message = (code: string) => failureMessage({ code }, text);
+  usePreferences.setState({ units: 'km' });
+  expect(message('route_too_short')).toMatch(/0[.,]5 km/);
+
+  usePreferences.setState({ units: 'mi' });
+  expect(Object.keys(text.errors).filter((code) => /\bkm\b/.test(message(code)))).toEqual([]);
+  expect(message('route_too_short')).toContain(distance(ROUTE_LIMITS.minM));
+  expect(message('trimmed_too_short')).toContain(distance(ROUTE_LIMITS.minM));
+  expect(message('route_too_long')).toContain(distance(ROUTE_LIMITS.maxM, 0));
 });
 
 test('a duration rounds before it is split', () => {

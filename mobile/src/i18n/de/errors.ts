@@ -49,3 +49,9 @@ export const errors: Catalogue['errors'] = {
     'Server nicht erreichbar. Dein Kauf bleibt erhalten und wird abgeschlossen, sobald er wieder da ist.',
   unexpected: 'Etwas ist schiefgegangen, versuche es noch einmal',
 };
+
+export const errorsInMiles: Catalogue['errorsInMiles'] = {
+  route_too_short: 'Die Route muss mindestens 0,31 mi lang sein',
+  route_too_long: 'Die Route darf höchstens 62 mi lang sein',
+  trimmed_too_short: 'Ohne Start und Ziel bleiben weniger als 0,31 mi dieser Route',
+};

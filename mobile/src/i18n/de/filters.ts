@@ -34,7 +34,7 @@ export const filters: Catalogue['filters'] = {
   fromAfterTo: 'Der erste Tag liegt nach dem letzten',
   sortBy: 'Sortierung',
   sortings: {
-    nearest: 'Nächstgelegene',
+    nearest: 'Am nächsten',
     bestRated: 'Bestbewertete',
     shortest: 'Kürzeste',
     longest: 'Längste',

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../en';
 import { common } from './common';
 import { discover } from './discover';
-import { errors } from './errors';
+import { errors, errorsInMiles } from './errors';
 import { ratings, reports, sharedRoute } from './sharedRoute';
 import { filters } from './filters';
 import { map } from './map';
@@ -17,6 +17,7 @@ export const de: Catalogue = {
   common,
   discover,
   errors,
+  errorsInMiles,
   sharedRoute,
   ratings,
   reports,

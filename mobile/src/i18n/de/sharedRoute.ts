@@ -34,7 +34,7 @@ export const reports: Catalogue['reports'] = {
     other: 'Etwas anderes',
   },
   block: 'Routen dieser Person nicht mehr zeigen',
-  blockHint: 'Das kannst du in den Einstellungen zurücknehmen.',
+  blockHint: 'Das kannst du in den Einstellungen ändern.',
   send: 'Melden',
   sent: 'Danke, wir sehen uns diese Route an',
 };

@@ -13,3 +13,10 @@ export const errors = {
   purchase_unconfirmed: "Can't reach server. Your purchase is safe, and completes once it is back.",
   unexpected: 'Something went wrong, try again',
 };
+
+/** For someone who counts in miles, in place of the errors that name kilometres. */
+export const errorsInMiles = {
+  route_too_short: 'Route must be at least 0.31 mi',
+  route_too_long: 'Route must be at most 62 mi',
+  trimmed_too_short: 'The privacy trim leaves less than 0.31 mi of this route',
+};

@@ -1,6 +1,6 @@
 import { common } from './common';
 import { discover } from './discover';
-import { errors } from './errors';
+import { errors, errorsInMiles } from './errors';
 import { ratings, reports, sharedRoute } from './sharedRoute';
 import { filters } from './filters';
 import { map } from './map';
@@ -16,6 +16,7 @@ export const en = {
   common,
   discover,
   errors,
+  errorsInMiles,
   sharedRoute,
   ratings,
   reports,

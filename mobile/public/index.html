@@ -20,6 +20,21 @@
         display: flex;
         flex-direction: column;
       }
+      /* Drawn inside the control, since lists and cards clip what lies outside it. */
+      :where(:focus-visible) {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+      }
+      /* Sets the ring off from a light button. */
+      button:focus-visible {
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
+      /* A switch's own input is invisible. */
+      :has(> [role='switch']:focus-visible) {
+        outline: 2px solid CanvasText;
+        outline-offset: 2px;
+        border-radius: 16px;
+      }
     </style>
   </head>
   <body>

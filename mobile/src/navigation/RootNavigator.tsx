@@ -4,16 +4,17 @@ import type { ReactElement } from 'react';
 import { useHasAskedForWorkouts } from '../hooks/workoutSync';
 import { useText } from '../i18n';
 import { HealthPermissionScreen } from '../screens/signedIn/HealthPermissionScreen';
-import { MyUploadsScreen } from '../screens/signedIn/MyUploadsScreen';
-import { UploadScreen } from '../screens/signedIn/UploadScreen';
-import { SharedRouteScreen } from '../screens/signedIn/SharedRouteScreen';
 import { HiddenRunsScreen } from '../screens/signedIn/HiddenRunsScreen';
-import { RunDetailScreen } from '../screens/signedIn/RunDetailScreen';
+import { MyUploadsScreen } from '../screens/signedIn/MyUploadsScreen';
 import { ProScreen } from '../screens/signedIn/ProScreen';
+import { RunDetailScreen } from '../screens/signedIn/RunDetailScreen';
+import { SharedRouteScreen } from '../screens/signedIn/SharedRouteScreen';
+import { UploadScreen } from '../screens/signedIn/UploadScreen';
 import { SignInScreen } from '../screens/signedOut/SignInScreen';
 import { useSession } from '../stores/session';
 import { colours } from '../theme';
 import { linking } from './linking';
+import { ScreenFocus } from './ScreenFocus';
 import type { StackParams } from './screenParams';
 import { SignedInEffects } from './SignedInEffects';
 import { Tabs } from './Tabs';
@@ -50,7 +51,10 @@ export function RootNavigator(): ReactElement {
       linking={linking}
       documentTitle={{ formatter: () => appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenFocus>{children}</ScreenFocus>}
+      >
         {userId ? ownScreens : signedOutScreens}
       </Stack.Navigator>
       {userId && <SignedInEffects key={userId} />}

@@ -5,8 +5,9 @@ import { Icon, Tappable, Text } from '../components/ui';
 import { AdBanner } from '../device/AdBanner';
 import { useAccount } from '../hooks/account';
 import { useText } from '../i18n';
-import { colours, radius, space } from '../theme';
+import { BAR_FONT_SCALE, colours, radius, space } from '../theme';
 import type { TabParams } from './screenParams';
+import { tabBarPlace } from './tabBarPlace';
 
 const TABS = {
   MyRuns: { icon: 'walk', hasAd: true },
@@ -24,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     active: index === state.index,
   }));
   return (
-    <>
+    <View style={tabBarPlace.style}>
       {tabs[state.index]?.hasAd && <AdBanner isPro={isPro} />}
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs.map(({ key, name, icon, active }) => {
@@ -37,7 +38,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Tappable key={key} role="tab" aria-selected={active} onPress={open} style={styles.tab}>
               <Icon name={active ? icon : `${icon}-outline`} size={24} colour={colour} />
-              <Text variant="caption" bold={active} colour={colour} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="caption"
+                bold={active}
+                colour={colour}
+                maxFontSizeMultiplier={BAR_FONT_SCALE}
+              >
                 {text.common.tabs[name]}
               </Text>
               <View style={[styles.dot, active && styles.activeDot]} />
@@ -45,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           );
         })}
       </View>
-    </>
+    </View>
   );
 }
 

@@ -13,6 +13,11 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  // The library's own stand-in leaves out the handle, which holds a sheet's header.
+  default: ({ handleComponent, children }: import('@gorhom/bottom-sheet').BottomSheetProps) => {
+    const { createElement, Fragment } = require('react');
+    return createElement(Fragment, null, createElement(handleComponent), children);
+  },
 }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });

@@ -69,6 +69,18 @@ export const typography = {
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
 } as const;
 
+/** How far the user's setting enlarges each text. Titles grow less, as the phones' own do. */
+export const maxFontScale: Record<keyof typeof typography, number> = {
+  caption: 2,
+  small: 2,
+  body: 2,
+  heading: 1.8,
+  cardTitle: 1.5,
+  title: 1.5,
+};
+/** The same for the bars that never scroll away, so that they leave room for the content. */
+export const BAR_FONT_SCALE = 1.3;
+
 /** The smallest thing that a thumb can hit. */
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 48;

@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { FoundRoutes } from '../../hooks/discover';
 import { useFigures, useText } from '../../i18n';
 import { NEARBY_RADIUS_M, showsWorldsBest } from '../../stores/discoverArea';
-import { colours, CONTROL_HEIGHT, space } from '../../theme';
+import { BAR_FONT_SCALE, colours, CONTROL_HEIGHT, space } from '../../theme';
 import { SortMenu } from '../filters';
-import { Text } from '../ui';
+import { isCramped, Text } from '../ui';
 
 interface Props {
   found: FoundRoutes;
@@ -30,11 +30,11 @@ export function ResultsHeader({ found, filters }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.summary} aria-live="polite">
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={BAR_FONT_SCALE}>
           {title()}
         </Text>
-        {area.kind === 'nearby' && (
-          <Text variant="small" colour={colours.mutedText} maxFontSizeMultiplier={1.4}>
+        {area.kind === 'nearby' && !isCramped() && (
+          <Text variant="small" colour={colours.mutedText} maxFontSizeMultiplier={BAR_FONT_SCALE}>
             {text.within(figures.distance(NEARBY_RADIUS_M, 0))}
           </Text>
         )}

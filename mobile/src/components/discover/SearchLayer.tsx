@@ -1,11 +1,21 @@
 import type { Bbox, LatLng } from '@running-routes/core/geo';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../device/backButton';
+import { useEscapeKey } from '../../device/escapeKey';
+import { hasOnScreenKeyboard } from '../../device/onScreenKeyboard';
 import { useText } from '../../i18n';
 import { rememberSearch, type RecentSearch } from '../../stores/discover';
-import { colours, CONTROL_HEIGHT, space, TOUCH_TARGET } from '../../theme';
+import { BAR_FONT_SCALE, colours, CONTROL_HEIGHT, space, TOUCH_TARGET } from '../../theme';
 import { FilterChips } from '../filters';
 import { Icon, IconButton, Input } from '../ui';
 import { RecentSearches } from './RecentSearches';
@@ -14,6 +24,8 @@ import { Suggestions } from './Suggestions';
 /** The closed bar and its chips, below the status bar. */
 export const SEARCH_BAR_HEIGHT = space.md + CONTROL_HEIGHT + space.xs + TOUCH_TARGET;
 const LONGEST_SEARCH = 100;
+/** Fades the map under the status bar and the controls. */
+const SCRIM = [colours.page, `${colours.page}00`] as const;
 
 interface Props {
   isOpen: boolean;
@@ -33,15 +45,25 @@ export function SearchLayer(props: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const input = useRef<TextInput>(null);
   const [entry, setEntry] = useState({ value: '', isSubmitted: false });
-  const type = (value: string): void => setEntry({ value, isSubmitted: false });
+  const open = (): void => onOpenChange(true);
+  const type = (value: string): void => {
+    setEntry({ value, isSubmitted: false });
+    open();
+  };
+  const submit = (): void => {
+    setEntry({ ...entry, isSubmitted: true });
+    open();
+  };
   const typed = entry.value.trim();
 
   const close = useCallback(() => {
-    input.current?.blur();
+    if (hasOnScreenKeyboard) input.current?.blur();
+    else input.current?.focus();
     setEntry({ value: '', isSubmitted: false });
     onOpenChange(false);
   }, [onOpenChange]);
   useBackButton(isOpen ? close : undefined);
+  useEscapeKey(isOpen ? close : undefined);
 
   const pick = (search: RecentSearch): void => {
     rememberSearch(search);
@@ -50,7 +72,7 @@ export function SearchLayer(props: Props): ReactElement {
       onPlace(search.name, search.bbox);
     } else {
       // The suggestions stay, for the way back.
-      input.current?.blur();
+      Keyboard.dismiss();
       onRoute(search.routeId);
     }
   };
@@ -60,6 +82,7 @@ export function SearchLayer(props: Props): ReactElement {
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, isOpen && styles.open]}>
+      <LinearGradient colors={SCRIM} style={[styles.scrim, { height: top + SEARCH_BAR_HEIGHT }]} />
       <View style={[styles.bar, { paddingTop: top + space.md }, isOpen && styles.openBar]}>
         {isOpen && <IconButton icon="chevron-back" label={text.close} onPress={close} />}
         <View style={styles.field}>
@@ -69,12 +92,12 @@ export function SearchLayer(props: Props): ReactElement {
             label={text.label}
             placeholder={text.label}
             value={isOpen ? entry.value : placeName}
-            onFocus={() => onOpenChange(true)}
+            // The Tab key must be able to pass through on its way to the map and the list.
+            {...(hasOnScreenKeyboard ? { onFocus: open } : { onPointerDown: open })}
             onChangeText={type}
-            onSubmitEditing={() => setEntry({ ...entry, isSubmitted: true })}
-            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
+            onSubmitEditing={submit}
             maxLength={LONGEST_SEARCH}
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
             enterKeyHint="search"
             autoCorrect={false}
             autoComplete="off"
@@ -112,6 +135,7 @@ export function SearchLayer(props: Props): ReactElement {
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, zIndex: 1, pointerEvents: 'box-none' },
   open: { pointerEvents: 'auto', backgroundColor: colours.page },
+  scrim: { position: 'absolute', width: '100%', pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,22 +1,24 @@
 import type { CSSProperties, ReactElement } from 'react';
-import { colours, CONTROL_HEIGHT, radius, space, typography } from '../../theme';
+import { scaledSize } from '../../device/fontScale';
+import { BAR_FONT_SCALE, colours, CONTROL_HEIGHT, radius, space, typography } from '../../theme';
 import { Text } from '../ui';
 import type { DayInputProps } from './DayInput';
 
 const row: CSSProperties = {
   display: 'grid',
-  gridTemplateColumns: '56px 1fr',
+  gridTemplateColumns: 'minmax(56px, 2.25rem) 1fr',
   alignItems: 'center',
 };
 
 const input: CSSProperties = {
+  minWidth: 0,
   height: CONTROL_HEIGHT,
   padding: `0 ${space.md}px`,
   border: 0,
   borderRadius: radius.md,
   background: colours.input,
   color: colours.text,
-  font: `${typography.body.fontSize}px Roboto, system-ui, sans-serif`,
+  font: `${scaledSize(typography.body.fontSize, BAR_FONT_SCALE)}px Roboto, system-ui, sans-serif`,
 };
 
 /** The browser's own date field; the phones' picker draws nothing here. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFigures, useText } from '../../i18n';
 import { colours, space } from '../../theme';
-import { ChipChoice, choicesFrom, Field, Input, SheetTextInput, Text } from '../ui';
+import { ChipChoice, choicesFrom, Field, Input, isCramped, SheetTextInput, Text } from '../ui';
 import type { TypedBounds } from './useTypedBounds';
 
 export function DistanceField({ bounds }: { bounds: TypedBounds }): ReactElement {
@@ -27,7 +27,7 @@ export function DistanceField({ bounds }: { bounds: TypedBounds }): ReactElement
       />
       <View style={styles.inputs}>
         {(['minM', 'maxM'] as const).map((bound) => (
-          <View key={bound} style={styles.input}>
+          <View key={bound} style={isCramped() ? styles.whole : styles.half}>
             <Input
               component={SheetTextInput}
               label={text.filters.bounds[bound].label}
@@ -51,7 +51,8 @@ export function DistanceField({ bounds }: { bounds: TypedBounds }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  inputs: { flexDirection: 'row', gap: space.md },
-  input: { flex: 1 },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flex: 1 },
+  whole: { width: '100%' },
   units: { flexShrink: 0 },
 });

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFigures, useText, type Catalogue } from '../../i18n';
 import { setFilters, useFilters, type FilterTab } from '../../stores/filters';
-import { space } from '../../theme';
+import { BAR_FONT_SCALE, space } from '../../theme';
 import { Chip } from '../ui';
 import { filterLabel } from './filterLabel';
 
@@ -62,6 +62,7 @@ export function FilterChips({ tab }: { tab: FilterTab }): ReactElement | null {
             label={label}
             aria-label={text.filters.remove(label)}
             selected
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
             trailingIcon="close"
             onPress={() => setFilters(tab, withoutFilter(filters, name))}
           />
@@ -73,6 +74,7 @@ export function FilterChips({ tab }: { tab: FilterTab }): ReactElement | null {
           <Chip
             key={label}
             label={label}
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
             onPress={() => setFilters(tab, { ...filters, ...change })}
           />
         ))}

@@ -11,7 +11,7 @@ export function PinFace({ pin }: { pin: MapPin }): ReactElement {
     <View style={styles.target}>
       <View style={[styles.dot, { minWidth: size, height: size, backgroundColor: colour }]}>
         {number !== undefined && (
-          <Text variant="caption" bold allowFontScaling={false} style={styles.number}>
+          <Text variant="caption" bold maxFontSizeMultiplier={1} style={styles.number}>
             {number}
           </Text>
         )}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { config } from '../../config';
 import type { Billing } from '../../device/billing';
 import { useHasPendingPayment, useProduct, usePurchase } from '../../hooks/purchases';
 import { failureMessage, useText } from '../../i18n';
 import { Button, Notice, Text } from '../ui';
-import { TestOutcomeChoice } from './TestOutcomeChoice';
 
 /** The price, the Buy button, and how the last try ended. */
 export function ProOffer({ store }: { store: Billing }): ReactElement {
@@ -15,7 +13,6 @@ export function ProOffer({ store }: { store: Billing }): ReactElement {
   const retry = { label: text.common.retry, onPress: product.refetch, busy: product.isFetching };
   return (
     <>
-      {config.localMode && <TestOutcomeChoice />}
       {isPaymentPending && <Notice icon="time-outline" message={text.pro.pending} />}
       {purchase.data === 'cancelled' && <Notice message={text.pro.cancelled} />}
       {purchase.error && <Notice tone="error" message={failureMessage(purchase.error, text)} />}

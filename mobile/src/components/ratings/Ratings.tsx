@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/account';
 import { useFigures, useText } from '../../i18n';
-import { colours, space } from '../../theme';
+import { colours, CONTROL_HEIGHT, space, typography } from '../../theme';
 import { Button, Fact, Panel, StarPicker, Text } from '../ui';
 import { StarBars } from './StarBars';
 
@@ -39,7 +39,7 @@ export function Ratings({ route, onRate }: Props): ReactElement {
             onChange={onRate}
           />
           {route.myRating === null ? (
-            <Text variant="small" colour={colours.mutedText}>
+            <Text variant="small" centred colour={colours.mutedText} style={styles.invitation}>
               {ratings.invitation}
             </Text>
           ) : (
@@ -61,4 +61,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   mine: { alignItems: 'center' },
+  // As tall as the button that replaces it, so that nothing jumps under the thumb.
+  invitation: { paddingVertical: (CONTROL_HEIGHT - typography.small.lineHeight) / 2 },
 });

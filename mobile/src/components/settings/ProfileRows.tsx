@@ -14,19 +14,22 @@ function RenameDialog({ onClose }: { onClose: () => void }): ReactElement {
   const text = useText();
   const { displayName } = useAccount();
   const rename = useRename();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(profileChangeSchema),
     defaultValues: { displayName },
   });
   const submit = handleSubmit((change) => rename.mutate(change, { onSuccess: onClose }));
   return (
-    <Dialog title={text.settings.displayName} onClose={onClose}>
+    <Dialog
+      title={text.settings.displayName}
+      onShow={() => setFocus('displayName')}
+      onClose={onClose}
+    >
       <Text colour={colours.mutedText}>{text.settings.displayNameHint}</Text>
       <FormField
         control={control}
         name="displayName"
         label={text.settings.name}
-        autoFocus
         onSubmitEditing={() => submit()}
       />
       {rename.error && <Notice tone="error" message={failureMessage(rename.error, text)} />}

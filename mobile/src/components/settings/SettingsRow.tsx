@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colours, radius, space, tileColours } from '../../theme';
-import { Icon, Tappable, Text, type IconName } from '../ui';
+import { Icon, isCramped, Tappable, Text, type IconName } from '../ui';
 
 interface RowProps {
   icon: IconName;
@@ -21,10 +21,12 @@ export function SettingsRow({
   busy,
 }: RowProps): ReactElement {
   return (
-    <Tappable onPress={() => onPress()} disabled={busy} aria-busy={busy} style={styles.row}>
-      <View style={[styles.tile, { backgroundColor: tileColours[tile] }]}>
-        <Icon name={icon} />
-      </View>
+    <Tappable onPress={onPress} busy={busy} style={styles.row}>
+      {!isCramped() && (
+        <View style={[styles.tile, { backgroundColor: tileColours[tile] }]}>
+          <Icon name={icon} />
+        </View>
+      )}
       <View style={styles.words}>
         <Text bold>{title}</Text>
         <Text variant="small" colour={colours.mutedText}>

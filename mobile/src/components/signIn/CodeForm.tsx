@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { config } from '../../config';
 import { useCodeRequest, useSignIn } from '../../hooks/account';
-import { failureMessage, useText } from '../../i18n';
+import { failureMessage, useActiveLanguage, useText } from '../../i18n';
 import { colours } from '../../theme';
 import { Button, Field, Input, Notice, showToast, Text } from '../ui';
 
@@ -14,6 +14,7 @@ interface Props {
 
 export function CodeForm({ email, onChangeAddress }: Props): ReactElement {
   const text = useText();
+  const lang = useActiveLanguage();
   const [code, setCode] = useState('');
   const signIn = useSignIn();
   const codeRequest = useCodeRequest();
@@ -21,7 +22,7 @@ export function CodeForm({ email, onChangeAddress }: Props): ReactElement {
 
   // A code works once, so a second request on the heels of the first would be refused.
   const submit = (typed: string): void => {
-    if (!signIn.isPending) signIn.mutate({ email, code: typed });
+    if (!signIn.isPending) signIn.mutate({ email, code: typed, lang });
   };
   const type = (typed: string): void => {
     setCode(typed);

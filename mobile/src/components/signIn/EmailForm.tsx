@@ -34,6 +34,8 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        // Back from the code, the address is what there is to change.
+        autoFocus={initialEmail !== ''}
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />

@@ -5,13 +5,13 @@ import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-export interface ButtonProps extends Pick<TappableProps, 'disabled' | 'style'> {
+export interface ButtonProps extends Pick<
+  TappableProps,
+  'onPress' | 'busy' | 'disabled' | 'style'
+> {
   label: string;
-  onPress: () => void;
   icon?: IconName;
   variant?: 'primary' | 'outline' | 'danger' | 'pro' | 'link';
-  /** Shows a spinner and ignores taps. */
-  busy?: boolean;
 }
 
 const LABEL_COLOURS = {
@@ -23,15 +23,10 @@ const LABEL_COLOURS = {
 };
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, icon, variant = 'primary', busy, disabled, style } = props;
+  const { label, icon, variant = 'primary', busy, style, ...rest } = props;
   const colour = LABEL_COLOURS[variant];
   return (
-    <Tappable
-      onPress={() => onPress()}
-      disabled={disabled || busy}
-      aria-busy={busy}
-      style={[styles.button, styles[variant], style]}
-    >
+    <Tappable {...rest} busy={busy} style={[styles.button, styles[variant], style]}>
       {busy && <ActivityIndicator color={colour} aria-hidden />}
       {!busy && icon && <Icon name={icon} colour={colour} />}
       <Text bold centred colour={colour}>

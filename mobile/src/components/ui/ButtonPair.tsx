@@ -12,13 +12,17 @@ interface Props {
 export function ButtonPair({ secondary, primary }: Props): ReactElement {
   return (
     <View style={styles.pair}>
-      <Button variant="outline" {...secondary} style={styles.half} />
-      <Button {...primary} style={styles.half} />
+      <View style={styles.half}>
+        <Button variant="outline" {...secondary} />
+      </View>
+      <View style={styles.half}>
+        <Button {...primary} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, minWidth: '45%' },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
+  half: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: space.md / 2 },
 });

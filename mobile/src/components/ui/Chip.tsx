@@ -5,17 +5,19 @@ import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-interface ChipProps extends Omit<TappableProps, 'children'> {
+interface ChipProps extends Omit<TappableProps, 'children' | 'style'> {
   label: string;
   selected?: boolean;
   trailingIcon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Chip({ label, selected, trailingIcon, ...rest }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, selected, trailingIcon, maxFontSizeMultiplier, ...rest } = props;
   return (
-    <Tappable {...rest}>
+    <Tappable {...rest} style={styles.chip}>
       <View style={[styles.pill, selected && styles.selected]}>
-        <Text variant="small" bold>
+        <Text variant="small" bold maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} />}
@@ -61,6 +63,8 @@ export function ChipChoice<Value>(props: ChoiceProps<Value>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The padding holds the focus ring, and parts one row of large chips from the next.
+  chip: { padding: space.xs, marginHorizontal: -space.xs, borderRadius: radius.round },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, radius, space, typography, type Kind } from '../../theme';
+import { BAR_FONT_SCALE, colours, radius, space, typography, type Kind } from '../../theme';
 import { BackButton } from './BackButton';
 import { Footer } from './Footer';
 import { Icon, type IconName } from './Icon';
@@ -52,7 +52,7 @@ export function DetailPage(props: Props): ReactElement {
   const [collapsed, setCollapsed] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const barTitle = collapsed && (
-    <Text variant="heading" numberOfLines={1} aria-hidden>
+    <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_FONT_SCALE} aria-hidden>
       {title}
     </Text>
   );
@@ -62,7 +62,7 @@ export function DetailPage(props: Props): ReactElement {
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setCollapsed(nativeEvent.contentOffset.y > typography.title.lineHeight)
+          setCollapsed(nativeEvent.contentOffset.y > typography.title.fontSize)
         }
         contentContainerStyle={!footer && { paddingBottom: bottom }}
       >

@@ -7,14 +7,22 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** Focus a field here. With `autoFocus`, a browser forgets where to give the focus back. */
+  onShow?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A panel on a blurred backdrop, shown for as long as it is mounted. */
-export function Dialog({ title, onClose, children }: Props): ReactElement {
+export function Dialog({ title, onShow, onClose, children }: Props): ReactElement {
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
       <BlurView intensity={30} tint="dark" style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">

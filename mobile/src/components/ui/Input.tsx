@@ -1,6 +1,8 @@
 import { useState, type ElementType, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colours, CONTROL_HEIGHT, radius, space, typography } from '../../theme';
+import { scaledSize } from '../../device/fontScale';
+import { hasOnScreenKeyboard } from '../../device/onScreenKeyboard';
+import { colours, CONTROL_HEIGHT, maxFontScale, radius, space, typography } from '../../theme';
 
 export interface InputProps extends TextInputProps {
   /** Read out by screen readers. */
@@ -15,6 +17,8 @@ export interface InputProps extends TextInputProps {
 
 export function Input(props: InputProps): ReactElement {
   const { label, invalid, leading, trailing, component: Box = TextInput, style, ...rest } = props;
+  const maxScale = rest.maxFontSizeMultiplier ?? maxFontScale.body;
+  const fontSize = scaledSize(typography.body.fontSize, maxScale);
   const [focused, setFocused] = useState(false);
   const focusHandlers: TextInputProps = {
     onFocus: (event) => {
@@ -34,9 +38,11 @@ export function Input(props: InputProps): ReactElement {
         aria-invalid={invalid}
         placeholderTextColor={colours.placeholder}
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={maxScale}
+        blurOnSubmit={hasOnScreenKeyboard ? undefined : false}
         {...rest}
         {...focusHandlers}
-        style={[styles.text, rest.multiline && styles.multiline, style]}
+        style={[styles.text, { fontSize }, rest.multiline && styles.multiline, style]}
       />
       {trailing}
     </View>
@@ -60,7 +66,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: CONTROL_HEIGHT - 4,
-    fontSize: typography.body.fontSize,
     color: colours.text,
     // The frame shows the focus instead of the browser's outline.
     outlineStyle: 'solid',

@@ -17,13 +17,15 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
   const isError = tone === 'error';
   return (
     <View role={isError ? 'alert' : 'status'} style={styles.notice}>
-      <Icon
-        name={icon ?? (isError ? 'alert-circle' : 'information-circle')}
-        colour={isError ? colours.dangerText : colours.link}
-      />
-      <Text variant="small" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.statement}>
+        <Icon
+          name={icon ?? (isError ? 'alert-circle' : 'information-circle')}
+          colour={isError ? colours.dangerText : colours.link}
+        />
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="link" {...action} style={styles.action} />}
     </View>
   );
@@ -31,14 +33,24 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.md,
     backgroundColor: colours.input,
   },
+  // An action that would leave it less room goes underneath.
+  statement: {
+    flex: 1,
+    minWidth: '60%',
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   message: { flex: 1, paddingVertical: space.md },
-  action: { maxWidth: '45%', paddingHorizontal: space.xs },
+  action: { maxWidth: '100%', paddingHorizontal: space.xs },
 });

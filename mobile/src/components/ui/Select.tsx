@@ -1,7 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { colours, CONTROL_HEIGHT, radius, space, typography } from '../../theme';
+import { scaledSize } from '../../device/fontScale';
+import { colours, CONTROL_HEIGHT, maxFontScale, radius, space, typography } from '../../theme';
 import type { ChoiceProps } from './Chip';
 
 /** The platform's own picker: a short wheel on iOS, a drop-down elsewhere. */
@@ -31,7 +32,7 @@ const styles = StyleSheet.create({
     color: colours.text,
     ...Platform.select({
       web: {
-        fontSize: typography.body.fontSize,
+        fontSize: scaledSize(typography.body.fontSize, maxFontScale.body),
         paddingHorizontal: space.md,
         borderWidth: 0,
         // A browser draws its arrow hard against the edge, whatever the padding.

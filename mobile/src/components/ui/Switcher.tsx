@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { colours, radius, space } from '../../theme';
+import { BAR_FONT_SCALE, colours, radius, space } from '../../theme';
 import type { Choice, ChoiceProps } from './Chip';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -32,7 +32,7 @@ export function Switcher<Value>(props: Props<Value>): ReactElement {
             style={[styles.tab, active && styles.active]}
           >
             <Icon name={icon} size={16} colour={colour} />
-            <Text variant="small" bold colour={colour}>
+            <Text variant="small" bold colour={colour} maxFontSizeMultiplier={BAR_FONT_SCALE}>
               {label}
             </Text>
           </Tappable>

@@ -1,12 +1,22 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colours, typography } from '../../theme';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { scaledSize } from '../../device/fontScale';
+import { colours, maxFontScale, typography } from '../../theme';
+
+type Variant = keyof typeof typography;
 
 interface Props extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   colour?: string;
   bold?: boolean;
   centred?: boolean;
+  maxFontSizeMultiplier?: number;
+}
+
+function lookOf(variant: Variant, maxScale: number, color: string): TextStyle {
+  const type = typography[variant];
+  const fontSize = scaledSize(type.fontSize, maxScale);
+  return { ...type, fontSize, lineHeight: scaledSize(type.lineHeight, maxScale), color };
 }
 
 export function Text({
@@ -14,16 +24,23 @@ export function Text({
   colour = colours.text,
   bold,
   centred,
+  maxFontSizeMultiplier = maxFontScale[variant],
   style,
   ...rest
 }: Props): ReactElement {
-  const look = [typography[variant], bold && styles.bold, centred && styles.centred];
-  return <NativeText {...rest} style={[styles.text, look, { color: colour }, style]} />;
+  const look = lookOf(variant, maxFontSizeMultiplier, colour);
+  return (
+    <NativeText
+      {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styles.text, look, bold && styles.bold, centred && styles.centred, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   // Lets a long label wrap inside a row instead of pushing its neighbours out.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '600' },
   centred: { textAlign: 'center' },
 });

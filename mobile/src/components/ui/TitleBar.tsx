@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, kindColours, space, TOUCH_TARGET, type Kind } from '../../theme';
+import { BAR_FONT_SCALE, colours, kindColours, space, TOUCH_TARGET, type Kind } from '../../theme';
 import { Text } from './Text';
 
 /** The gradient runs sideways, so two of them stacked read as one. */
@@ -29,7 +29,11 @@ export function TitleBar({ title, kind, leading, actions, children }: Props): Re
         {leading}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <Text role="heading" variant={leading ? 'heading' : 'title'}>
+            <Text
+              role="heading"
+              variant={leading ? 'heading' : 'title'}
+              maxFontSizeMultiplier={BAR_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : (

@@ -6,8 +6,8 @@ import { colours, radius, space } from '../../theme';
 import { Notice, type NoticeProps } from './Notice';
 
 const SHOWN_FOR_MS = 5000;
-/** Clears the tab bar and a screen's footer button. */
-const ABOVE_BOTTOM = 88;
+/** Clears the tab bar with its advertisement, and a screen's footer button. */
+const ABOVE_BOTTOM = 124;
 
 const useToast = create<{ toast: NoticeProps | null }>(() => ({ toast: null }));
 

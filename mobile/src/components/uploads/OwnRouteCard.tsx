@@ -36,7 +36,7 @@ export function OwnRouteCard({ route }: { route: SharedRoute }): ReactElement {
             icon="trash-outline"
             shape="bare"
             label={words.deleteRoute(route.title)}
-            disabled={deletion.isPending}
+            busy={deletion.isPending}
             onPress={askToDelete}
           />
         }

@@ -6,6 +6,7 @@ import { publishLine, type SecretShift } from '@running-routes/core/sharing';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useUnloadWarning } from '../../device/unloadWarning';
 import { useAccount } from '../../hooks/account';
 import type { RecordedRun } from '../../hooks/runs';
 import { useQueueStatus, useUploadSubmission } from '../../hooks/uploads';
@@ -27,6 +28,7 @@ interface Props {
 function useDiscardQuestion(hasUnsavedText: boolean): void {
   const navigation = useNavigation();
   const { discardTitle: title, discardMessage: message, discard: action } = useText().uploads;
+  useUnloadWarning(hasUnsavedText);
   usePreventRemove(hasUnsavedText, async ({ data }) => {
     if (await confirm({ title, message, action })) navigation.dispatch(data.action);
   });

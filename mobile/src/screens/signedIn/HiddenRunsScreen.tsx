@@ -3,8 +3,14 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailurePanel } from '../../components/FailurePanel';
 import { RunCard } from '../../components/runs/RunCard';
-import { RunList } from '../../components/runs/RunList';
-import { BackButton, IconButton, MessagePanel, Spinner, TitleBar } from '../../components/ui';
+import {
+  BackButton,
+  CardList,
+  IconButton,
+  MessagePanel,
+  Spinner,
+  TitleBar,
+} from '../../components/ui';
 import { showRunAgain } from '../../hooks/runChanges';
 import { useRunLibrary, type Run } from '../../hooks/runs';
 import { useText } from '../../i18n';
@@ -31,8 +37,9 @@ function HiddenRuns(): ReactElement {
 
   const hiddenRuns = library.data.runs.filter(({ hidden }) => hidden);
   return (
-    <RunList
-      runs={sortedBy(hiddenRuns, ({ datedAt }) => datedAt, 'desc')}
+    <CardList
+      testID="run-list"
+      items={sortedBy(hiddenRuns, ({ datedAt }) => datedAt, 'desc')}
       renderItem={({ item }) => <HiddenRunCard run={item} />}
       empty={<MessagePanel icon="eye-outline" title={noHiddenRuns} message={noHiddenRunsHint} />}
       bottomInset={bottom}

@@ -1,0 +1,1 @@
+export const tabBarPlace = { position: 'bottom', style: {} } as const;

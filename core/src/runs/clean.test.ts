@@ -126,6 +126,16 @@ describe('pauses', () => {
       gapsIn(finished(RUN.map((point, index) => ({ ...point, gap: index % 300 === 0 }))).points),
     ).toEqual([]);
   });
+
+  test('a new segment at the usual interval is none, even if every point begins one', () => {
+    const sparse = straightRun(1000, { everySec: 5 }).map((point) => ({ ...point, gap: true }));
+    expect(finished(sparse).facts).toMatchObject({ distanceM: 3000, durationSec: 1000 });
+  });
+});
+
+test('a first fix left over from days ago does not date the run', () => {
+  const stale = { ...START, t: START_TIME - 3 * 86_400_000 };
+  expect(finished([stale, ...RUN]).facts.startedAt).toBe(START_TIME);
 });
 
 test('a clean run loses nothing, and the recording is left as it was', () => {

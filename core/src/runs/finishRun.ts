@@ -10,11 +10,19 @@ import { measure, totalsOf } from './totals';
 
 /** A clock that was never set counts from 1970 or, in FIT, from 1989. */
 const EARLIEST_START = Date.UTC(1995, 0);
+/** A first fix this long before the next is one that the phone remembered from earlier. */
+const STALE_FIX_MS = 3600_000;
 const LONGEST_TITLE = 120;
 
-function startOf({ startedAt }: Recording, points: readonly RoutePoint[]): number | null {
-  const isReal = (time = 0): boolean => time >= EARLIEST_START && time < LATEST_TIME;
-  return (isReal(startedAt) ? startedAt : points.find(({ t }) => isReal(t))?.t) ?? null;
+function isRealTime(time = 0): boolean {
+  return time >= EARLIEST_START && time < LATEST_TIME;
+}
+
+function startOf({ startedAt }: Recording, points: readonly RoutePoint[]): number | undefined {
+  if (isRealTime(startedAt)) return startedAt;
+  const index = points.findIndex(({ t }) => isRealTime(t));
+  const [first, second] = [points[index]?.t, points[index + 1]?.t];
+  return first && second && second - first > STALE_FIX_MS ? second : first;
 }
 
 function titleOf({ title = '' }: Recording): string | null {
@@ -48,7 +56,7 @@ export function finishRun(recording: Recording): ImportOutcome {
       healthWorkoutId: healthWorkoutId ?? null,
       workoutHash: bytesToHex(sha256(identity)),
       title: titleOf(recording),
-      startedAt: startOf(recording, points),
+      startedAt: startOf(recording, points) ?? null,
       utcOffsetMin: recording.utcOffsetMin ?? null,
       ...totalsOf(recording, points, measured),
       isLoop: endsWhereItStarts(points),

@@ -2,8 +2,8 @@ import { metresBetween, type RoutePoint } from '../geo';
 import type { Pause } from './recording';
 import { secondsBetween, type TypicalStep } from './steps';
 
-/** Some apps begin a new segment at every lap. A break this short and near is no pause. */
-const LAP_BREAK = { seconds: 2, metres: 20 };
+/** Some apps begin a new segment at every lap. A break no longer than a usual step is no pause. */
+const LAP_BREAK = { atLeastSec: 2, atMostSec: 15, timesTypical: 1.5, metresPerSec: 10 };
 /** A silence this long is a pause or a loss of signal. */
 const SILENCE = { atLeastSec: 60, timesTypical: 5 };
 /** A loss of signal is brief, and crossed at about the pace of the rest of the run. */
@@ -36,9 +36,11 @@ function isTunnel(a: RoutePoint, b: RoutePoint, typical: TypicalStep, silenceSec
   );
 }
 
-function isLapBreak(a: RoutePoint, b: RoutePoint): boolean {
+function isLapBreak(a: RoutePoint, b: RoutePoint, typical: TypicalStep): boolean {
+  const { atLeastSec, atMostSec, timesTypical, metresPerSec } = LAP_BREAK;
+  const longestSec = Math.min(Math.max(atLeastSec, timesTypical * typical.seconds || 0), atMostSec);
   const seconds = secondsBetween(a, b);
-  return seconds >= 0 && seconds <= LAP_BREAK.seconds && metresBetween(a, b) <= LAP_BREAK.metres;
+  return seconds >= 0 && seconds <= longestSec && metresBetween(a, b) <= longestSec * metresPerSec;
 }
 
 /** Settles `gap` in place. Most GPX files show a pause only as a silence between two points. */
@@ -47,7 +49,7 @@ export function markPauses(points: readonly RoutePoint[], typical: TypicalStep):
   points.forEach((point, index) => {
     const previous = points[index - 1];
     if (point.gap) {
-      if (!previous || isLapBreak(previous, point)) delete point.gap;
+      if (!previous || isLapBreak(previous, point, typical)) delete point.gap;
     } else if (previous && Math.abs(secondsBetween(previous, point)) > silenceSec) {
       if (!isTunnel(previous, point, typical, silenceSec)) point.gap = true;
     }

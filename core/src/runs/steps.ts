@@ -20,7 +20,7 @@ export function typicalStep(points: readonly RoutePoint[]): TypicalStep {
     sampledMedian(points.length - 1, (index) => {
       const a = points[index];
       const b = points[index + 1];
-      return a && b && !b.gap ? measure(a, b) : NaN;
+      return a && b ? measure(a, b) : NaN;
     });
   return {
     metres: medianOf(metresBetween),

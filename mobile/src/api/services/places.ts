@@ -10,6 +10,13 @@ import {
 import type { Bbox } from '@running-routes/core/geo';
 import type { Http } from '../http';
 
+/** Steps of about 550 m: they still tell the district, and no longer the street. */
+const LABEL_STEPS_PER_DEGREE = 200;
+
+function rough(degrees: number): number {
+  return Math.round(degrees * LABEL_STEPS_PER_DEGREE) / LABEL_STEPS_PER_DEGREE;
+}
+
 export class PlacesService {
   constructor(private readonly http: Http) {}
 
@@ -22,8 +29,9 @@ export class PlacesService {
     return (await this.http.ask(placesSchema, { url: '/places', params, signal })).places;
   }
 
-  /** Picks the fields one by one, since a point passed in may carry a time. */
+  /** The position may be near a home, and may never be published, so only its area is sent. */
   label({ lat, lng, lang }: ReverseQuery): Promise<PlaceLabel> {
-    return this.http.ask(placeLabelSchema, { url: '/reverse', params: { lat, lng, lang } });
+    const params = { lat: rough(lat), lng: rough(lng), lang };
+    return this.http.ask(placeLabelSchema, { url: '/reverse', params });
   }
 }

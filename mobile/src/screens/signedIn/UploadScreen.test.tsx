@@ -39,16 +39,15 @@ it('uploads the trimmed route with the suggested place, and returns to the run',
   expect(await screen.findByRole('button', { name: LOOP })).toHaveTextContent(/Uploaded/);
 });
 
-it('says what shows with the trim off, and still asks only about the trimmed start', async () => {
+it('says what shows with the trim off, and asks only about the rough area of the start', async () => {
   await openForm();
   await switchTrim(false);
   screen.getByText(/Everyone will see exactly where you started and finished/);
   await switchTrim(true);
   await submit();
   await screen.findByRole('button', { name: 'View' });
-  const { lat, lng } = sentBodies()[0]!.points[0]!;
   expect(backend.requestsTo('GET /reverse').map(({ query }) => query)).toEqual([
-    { lat: String(lat), lng: String(lng), lang: 'en' },
+    { lat: expect.stringMatching(/^53\.555?$/), lng: '9.935', lang: 'en' },
   ]);
 });
 

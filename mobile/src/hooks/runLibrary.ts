@@ -70,7 +70,10 @@ async function hasDamagedPoints(run: Run): Promise<boolean> {
 
 async function absorb(stored: RecordedRun, { facts, points }: ImportedRun): Promise<void> {
   const bringsTimes = stored.durationSec === null && facts.durationSec !== null;
-  if (bringsTimes || (await hasDamagedPoints(stored))) {
+  const isNewRoute =
+    stored.workoutHash === facts.workoutHash &&
+    (stored.pointCount !== facts.pointCount || stored.preview !== facts.preview);
+  if (bringsTimes || isNewRoute || (await hasDamagedPoints(stored))) {
     await store(mergedRun(stored, facts, 'arriving'), points);
     return;
   }

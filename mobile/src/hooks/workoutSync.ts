@@ -119,7 +119,11 @@ export function useSampleRefusal(): UseMutationResult<void, Error, void> {
 }
 
 export function useAccessSettings(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: async () => workoutSource?.openSettings() });
+  return useMutation({
+    mutationFn: async () => workoutSource?.openSettings(),
+    // The answer may have been given in a dialog, without leaving the app.
+    onSuccess: () => void syncWorkouts({ isThorough: false }),
+  });
 }
 
 /** One tap opens one dialog. If the user allows all routes there, the rest follow unasked. */

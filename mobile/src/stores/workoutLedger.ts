@@ -2,7 +2,8 @@ import { config } from '../config';
 import type { Workout, WorkoutAccess } from '../device/workouts/workoutSource';
 import { persistedStore } from './persistedStore';
 
-export type WaitReason = 'no_route' | 'consent_needed' | 'failed';
+/** With `partial_route` the run is stored already, and more of its route may yet arrive. */
+export type WaitReason = 'no_route' | 'consent_needed' | 'failed' | 'partial_route';
 
 export interface WaitingWorkout {
   workout: Workout;

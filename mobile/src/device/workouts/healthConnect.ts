@@ -21,6 +21,7 @@ interface Cursor {
 
 export interface SessionPage {
   sessions: Session[];
+  areChanges?: boolean;
   deletedIds?: string[];
   cursor: Cursor;
   hasMore: boolean;
@@ -79,6 +80,7 @@ export async function* sessionPages(start: Cursor | null): AsyncGenerator<Sessio
     hasMore = changes.hasMore;
     yield {
       sessions: changes.upsertionChanges.map(({ record }) => record as Session),
+      areChanges: true,
       deletedIds: changes.deletionChanges.map(({ recordId }) => recordId),
       cursor,
       hasMore,

@@ -4,6 +4,8 @@ import { NativeModules } from 'react-native';
 const TIMEOUT_MS = 60_000;
 /** After a real failure, HealthKit's own error follows these words. */
 const NO_ROUTE = 'error getting samples. Activity possibly does not have a route.';
+/** HKErrorAuthorizationNotDetermined, which reaches us only as part of a message. */
+const NO_ANSWER = /com\.apple\.healthkit Code=5\b/;
 
 /** As react-native-health's native code sends it. Its own types differ, and leave fields out. */
 export interface HealthKitWorkout {
@@ -47,12 +49,30 @@ function query<Result>(method: string, input: object): Promise<Result> {
   });
 }
 
+async function hasWorkouts(input: { limit?: number }): Promise<boolean> {
+  return (await healthKit.workouts(input)).data.length > 0;
+}
+
 export const healthKit = {
   isAvailable: (): Promise<boolean> => call('isAvailable'),
 
   /** Resolves in the same way whatever the user chose. */
   authorise: (): Promise<void> =>
     call('initHealthKit', { permissions: { read: ['Workout', 'WorkoutRoute'], write: [] } }),
+
+  /**
+   * HealthKit hides a refusal: it answers as if there were no workouts of any sport. There is no
+   * answer at all after a dialog that failed, or a reset of the phone's privacy settings.
+   */
+  async access(): Promise<'granted' | 'denied' | 'unanswered'> {
+    try {
+      // A deleted workout can use up the limit, so an empty answer is checked without one.
+      return (await hasWorkouts({ limit: 1 })) || (await hasWorkouts({})) ? 'granted' : 'denied';
+    } catch (error) {
+      if (error instanceof Error && NO_ANSWER.test(error.message)) return 'unanswered';
+      throw error;
+    }
+  },
 
   /** Of every sport. */
   workouts: (input: {

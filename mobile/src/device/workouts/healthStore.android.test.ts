@@ -108,3 +108,43 @@ test('opens one consent dialog for each tap, and none by itself', async () => {
   await expectImported(ids);
   expect(phone.routeDialogCount).toBe(3);
 });
+
+test('takes in a route that was replaced, but asks no consent for a stored run', async () => {
+  const { points } = record('run', 20);
+  await launchWithWatch();
+  await expectImported(['run']);
+
+  record('run', 20, { points: points.slice(2) });
+  await pullToRefresh();
+  expect(await storedRuns()).toMatchObject([{ pointCount: points.length - 2 }]);
+
+  phone.areRoutesAllowed = false;
+  record('run', 20);
+  await pullToRefresh();
+  expect(screen.queryByText(/your consent/)).toBeNull();
+});
+
+test('drops a waiting run that turns out to be a ride', async () => {
+  record('run', 1);
+  record('ride', 2);
+  phone.areRoutesAllowed = false;
+  await launchWithWatch();
+  await screen.findByText(/^2 routes need your consent/);
+
+  record('ride', 2, { sport: 'cycling' });
+  phone.areRoutesAllowed = true;
+  await pullToRefresh();
+  await expectImported(['run']);
+});
+
+test('does not waste a consent when the distance could not be read', async () => {
+  const run = record('run', 1, { fault: 'error' });
+  Object.assign(phone, { areRoutesAllowed: false, routeDialog: 'once' });
+  await launchWithWatch();
+  await tap('Allow');
+  await screen.findByText("1 workout couldn't be read");
+
+  run.fault = undefined;
+  await pullToRefresh();
+  await expectImported(['run']);
+});

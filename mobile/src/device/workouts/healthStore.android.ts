@@ -82,11 +82,18 @@ export const healthStore: WorkoutSource = {
   openSettings: async () => openHealthConnectSettings(),
 
   async *list(cursor) {
-    for await (const { sessions, ...page } of sessionPages(cursor ? JSON.parse(cursor) : null)) {
+    const pages = sessionPages(cursor ? JSON.parse(cursor) : null);
+    for await (const { sessions, deletedIds = [], ...page } of pages) {
       const runs = sessions.filter(isRunWithRoute);
+      const others = sessions.filter((session) => !isRunWithRoute(session));
       for (const run of runs) if (!atHand.has(idOf(run))) atHand.set(idOf(run), run);
       try {
-        yield { ...page, workouts: runs.map(toWorkout), cursor: JSON.stringify(page.cursor) };
+        yield {
+          ...page,
+          workouts: runs.map(toWorkout),
+          droppedIds: [...deletedIds, ...others.map(idOf)],
+          cursor: JSON.stringify(page.cursor),
+        };
       } finally {
         for (const run of runs) atHand.delete(idOf(run));
       }
@@ -96,10 +103,12 @@ export const healthStore: WorkoutSource = {
   async read(workout) {
     const id = workout.healthWorkoutId;
     const session = atHand.get(id) ?? (await readRecord('ExerciseSession', id));
-    atHand.delete(id);
     const route = routeOf(session);
     if (route.type === 'CONSENT_REQUIRED') return 'consent_needed';
-    return { ...workout, distanceM: await distanceOf(session), points: toPoints(route) };
+    const distanceM = await distanceOf(session);
+    // Only now, since a route that was consented to can't be read a second time.
+    atHand.delete(id);
+    return { ...workout, distanceM, points: toPoints(route) };
   },
 
   async requestRoute({ healthWorkoutId: id }) {

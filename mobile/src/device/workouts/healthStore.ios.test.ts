@@ -1,4 +1,6 @@
 import {
+  DAY_MS,
+  erase,
   expectImported,
   launchWithWatch,
   phone,
@@ -23,10 +25,44 @@ test('words the panel for an empty store too, since a refusal looks the same', a
   expect(openSettings).toHaveBeenCalled();
 });
 
+test('asks again when the dialog ended without an answer, since Health then has no switch', async () => {
+  record('run', 1);
+  phone.isDialogFailing = true;
+  await launchWithWatch();
+  await screen.findByText('Allow workout access in Settings');
+  await pullToRefresh();
+  expect(screen.queryByText("Couldn't read your workouts")).toBeNull();
+
+  phone.isDialogFailing = false;
+  await tap('Settings');
+  await expectImported(['run']);
+});
+
+test('stops waiting for the rest of a route after two days', async () => {
+  const { points, start } = record('run', 0, { start: Date.now() - 3600_000 });
+  record('run', 0, { start, points: points.slice(0, 30) });
+  await launchWithWatch();
+  await expectImported(['run']);
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(start + 3 * DAY_MS);
+  phone.routeReads = [];
+  await pullToRefresh();
+  await pullToRefresh();
+  clock.mockRestore();
+  expect(phone.routeReads).toEqual(['run']);
+});
+
 test('does not take a store with other sports only for a refusal', async () => {
   record('ride', 1, { sport: 'cycling' });
   await launchWithWatch();
   expect(await screen.findByText(/No runs with a route yet/)).toBeTruthy();
+});
+
+test('does not take a deleted first workout for a refusal', async () => {
+  erase(record('trial', 2).id);
+  record('run', 1);
+  await launchWithWatch();
+  await expectImported(['run']);
 });
 
 test('points at the switch for routes when no run has one, and imports once it is on', async () => {

@@ -47,12 +47,14 @@ export const healthStore: WorkoutSource = {
 
   async checkAccess() {
     if (!(await healthKit.isAvailable())) return 'unavailable';
-    // HealthKit hides a refusal: it answers as if there were no workouts of any sport.
-    const { data } = await healthKit.workouts({ limit: 1 });
-    return data.length > 0 ? 'granted' : 'denied';
+    return (await healthKit.access()) === 'granted' ? 'granted' : 'denied';
   },
 
-  openSettings: () => Linking.openSettings(),
+  async openSettings() {
+    // Health has no switch for an app until its dialog has been answered.
+    if ((await healthKit.access()) === 'unanswered') await healthKit.authorise();
+    else await Linking.openSettings();
+  },
 
   async *list(cursor) {
     const { anchor, data } = await healthKit.workouts(cursor ? { anchor: cursor } : {});

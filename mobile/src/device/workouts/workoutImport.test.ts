@@ -157,6 +157,27 @@ test('imports a run whose route arrives after it', async () => {
   await expectImported(['late', 'other']);
 });
 
+test('completes a run whose route had only partly arrived, and then leaves it alone', async () => {
+  const { points, start } = record('run', 0, { start: Date.now() - 3600_000 });
+  record('run', 0, { start, points: points.slice(0, 30) });
+  await launchWithWatch();
+  await expectImported(['run']);
+  const [partial] = await storedRuns();
+  await act(() => markHidden(partial!.id, true));
+
+  record('run', 0, { start });
+  await pullToRefresh();
+  const { id, workoutHash } = partial!;
+  expect(await storedRuns()).toMatchObject([
+    { id, workoutHash, hidden: true, pointCount: points.length },
+  ]);
+  expect(await runStorage.readPoints(id)).toHaveLength(points.length);
+
+  phone.routeReads = [];
+  await pullToRefresh();
+  expect(phone.routeReads).toEqual([]);
+});
+
 test('reports a workout that it cannot read, imports the rest, and retries', async () => {
   record('good', 1);
   const bad = record('bad', 2, { fault: 'error' });

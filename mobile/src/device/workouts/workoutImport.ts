@@ -1,3 +1,4 @@
+import { splitAtGaps } from '@running-routes/core/geo';
 import { finishRun, type ImportedRun } from '@running-routes/core/runs';
 import { useWorkoutLedger, type WaitingWorkout, type WaitReason } from '../../stores/workoutLedger';
 import type { Workout, WorkoutBatch, WorkoutSource } from './workoutSource';
@@ -7,6 +8,8 @@ import type { Workout, WorkoutBatch, WorkoutSource } from './workoutSource';
  * in a row, older workouts that wait for the same reason are left for another time.
  */
 const MOST_MISSES = 10;
+/** A route can reach the phone in parts, and Apple Health does not say when another has come. */
+const WHOLE_ROUTE = { shareOfDuration: 0.9, arrivesWithinMs: 2 * 24 * 3600_000 };
 
 export interface ImportProgress {
   done: number;
@@ -17,7 +20,7 @@ export interface ImportProgress {
 
 export interface ImportOptions {
   source: WorkoutSource;
-  /** The workouts whose runs are on the device. They are never read again. */
+  /** The workouts whose runs are on the device. One is read again only for a new route. */
   storedIds: ReadonlySet<string>;
   addRun: (run: ImportedRun) => Promise<unknown>;
   onProgress: (progress: ImportProgress) => void;
@@ -31,6 +34,18 @@ function newestFirst(workouts: Workout[]): Workout[] {
 
 export function waitingFor(reason: WaitReason, waiting: WaitingWorkout[]): Workout[] {
   return newestFirst(waiting.flatMap((entry) => (entry.reason === reason ? entry.workout : [])));
+}
+
+function isRecent({ startedAt }: Workout): boolean {
+  return Date.now() - startedAt < WHOLE_ROUTE.arrivesWithinMs;
+}
+
+function hasPartialRoute({ facts, points }: ImportedRun): boolean {
+  const coveredMs = splitAtGaps(points).reduce(
+    (sum, stretch) => sum + (stretch.at(-1)?.t ?? 0) - (stretch[0]?.t ?? 0),
+    0,
+  );
+  return coveredMs / 1000 < (facts.durationSec ?? 0) * WHOLE_ROUTE.shareOfDuration;
 }
 
 async function readRun(source: WorkoutSource, workout: Workout): Promise<ImportedRun | WaitReason> {
@@ -62,6 +77,9 @@ export class WorkoutImport {
   async run(): Promise<number> {
     const { cursor, waiting } = useWorkoutLedger.getState();
     for await (const batch of this.options.source.list(cursor)) await this.importBatch(batch);
+    for (const workout of waitingFor('partial_route', waiting)) {
+      if (!this.tried.has(workout.healthWorkoutId)) await this.updateRoute(workout);
+    }
     for (const reason of ['failed', 'consent_needed', 'no_route'] as const) {
       await this.retry(waitingFor(reason, waiting), reason);
     }
@@ -69,26 +87,25 @@ export class WorkoutImport {
     return this.failedCount;
   }
 
-  private async importBatch({
-    workouts,
-    deletedIds,
-    cursor,
-    hasMore,
-  }: WorkoutBatch): Promise<void> {
+  private async importBatch(batch: WorkoutBatch): Promise<void> {
+    const { workouts, areChanges, droppedIds = [], cursor, hasMore } = batch;
     const { storedIds, onProgress } = this.options;
-    const unread = workouts.filter(({ healthWorkoutId }) => !storedIds.has(healthWorkoutId));
+    const isStored = ({ healthWorkoutId }: Workout): boolean => storedIds.has(healthWorkoutId);
+    const unread = workouts.filter((workout) => !isStored(workout));
     const total = this.tried.size + unread.length;
     for (const workout of newestFirst(unread)) {
       onProgress({ done: this.tried.size, total, hasMore });
       await this.importOne(workout);
     }
-    for (const id of deletedIds ?? []) this.waiting.delete(id);
+    if (areChanges)
+      for (const workout of workouts.filter(isStored)) await this.updateRoute(workout);
+    for (const id of droppedIds) this.waiting.delete(id);
     await useWorkoutLedger.save({ cursor, waiting: [...this.waiting.values()] });
   }
 
   private async retry(workouts: Workout[], reason: WaitReason): Promise<void> {
     const { storedIds, onProgress, isThorough } = this.options;
-    for (const id of storedIds) this.waiting.delete(id);
+    for (const { healthWorkoutId: id } of workouts) if (storedIds.has(id)) this.waiting.delete(id);
     const due = workouts.filter(
       ({ healthWorkoutId: id }) => this.waiting.has(id) && !this.tried.has(id),
     );
@@ -105,18 +122,33 @@ export class WorkoutImport {
   }
 
   private async importOne(workout: Workout): Promise<boolean> {
-    const { source, addRun, isThorough } = this.options;
+    const { source, isThorough } = this.options;
     const id = workout.healthWorkoutId;
     this.tried.add(id);
     const run = await readRun(source, workout);
     if (typeof run !== 'string') {
-      await addRun(run);
-      this.waiting.delete(id);
+      await this.store(workout, run);
       return true;
     }
     const isNews = isThorough || this.waiting.get(id)?.reason !== 'failed';
     if (run === 'failed' && isNews) this.failedCount += 1;
     this.waiting.set(id, { workout, reason: run });
     return false;
+  }
+
+  /** The stored run stands when this fails, so there is nothing to report or to ask consent for. */
+  private async updateRoute(workout: Workout): Promise<void> {
+    const run = await readRun(this.options.source, workout);
+    if (typeof run !== 'string') await this.store(workout, run);
+    else if (!isRecent(workout)) this.waiting.delete(workout.healthWorkoutId);
+  }
+
+  private async store(workout: Workout, run: ImportedRun): Promise<void> {
+    await this.options.addRun(run);
+    if (isRecent(workout) && hasPartialRoute(run)) {
+      this.waiting.set(workout.healthWorkoutId, { workout, reason: 'partial_route' });
+    } else {
+      this.waiting.delete(workout.healthWorkoutId);
+    }
   }
 }

@@ -7,8 +7,10 @@ export type Workout = Omit<Recording, 'points'> & { healthWorkoutId: string; sta
 
 export interface WorkoutBatch {
   workouts: Workout[];
-  /** Workouts of earlier batches that the health store has since dropped. */
-  deletedIds?: string[];
+  /** They were written or changed since the cursor, so a stored one may have a new route. */
+  areChanges?: boolean;
+  /** Workouts that have been deleted, or are no runs with a route. An earlier batch may have had them. */
+  droppedIds?: string[];
   /** Where a later listing carries on. Only the source can read it. */
   cursor: string;
   hasMore: boolean;

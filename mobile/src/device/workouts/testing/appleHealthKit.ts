@@ -4,6 +4,7 @@ import { phone, type WatchWorkout } from './phone';
 type Callback = (error: { message: string } | null, result?: unknown) => void;
 
 const NO_ROUTE = 'error getting samples. Activity possibly does not have a route.';
+const UNDETERMINED = 'Error Domain=com.apple.healthkit Code=5 "Authorization not determined"';
 const LOCKED = 'Error Domain=com.apple.healthkit Code=6 "Protected health data is inaccessible"';
 
 /** In the phone's own zone, here UTC+2, with no colon in the offset. */
@@ -53,6 +54,8 @@ export class AppleHealthKit {
 
   initHealthKit({ permissions }: { permissions: { read: string[] } }, callback: Callback) {
     if (!phone.hasHealthStore) return callback({ message: 'HealthKit data is not available' });
+    phone.isUndetermined = phone.isDialogFailing;
+    if (phone.isDialogFailing) return callback({ message: 'Error with HealthKit authorization' });
     phone.isAllowed = phone.willAllow && permissions.read.includes('Workout');
     phone.areRoutesAllowed &&= permissions.read.includes('WorkoutRoute');
     callback(null, true);
@@ -60,10 +63,12 @@ export class AppleHealthKit {
 
   getAnchoredWorkouts({ anchor, limit }: { anchor?: string; limit?: number }, callback: Callback) {
     if (phone.isFailing) return callback({ message: `error getting samples${LOCKED}` });
+    if (phone.isUndetermined) return callback({ message: `error getting samples${UNDETERMINED}` });
     // A route that arrives later is a sample of its own, and does not list its workout again.
     const added = [...new Set(phone.changes)];
     const unseen = phone.isAllowed ? added.slice(Number(anchor ?? 0)) : [];
-    const data = unseen.flatMap((id) => phone.workouts.get(id) ?? []).slice(0, limit);
+    // The library discards deletions after HealthKit has applied the limit.
+    const data = unseen.slice(0, limit).flatMap((id) => phone.workouts.get(id) ?? []);
     callback(null, { anchor: String(added.length), data: data.map(describeWorkout) });
   }
 

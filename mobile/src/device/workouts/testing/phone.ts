@@ -24,6 +24,10 @@ function newPhone() {
     isAllowed: false,
     /** What the user will choose in the permission dialog. */
     willAllow: true,
+    /** The permission dialog ends in an error, as when it times out. */
+    isDialogFailing: false,
+    /** Apple Health has no answer on record, and so no switch for the app. */
+    isUndetermined: false,
     /** The store refuses every query, as on a locked phone. */
     isFailing: false,
     workouts: new Map<string, WatchWorkout>(),

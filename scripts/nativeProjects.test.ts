@@ -70,6 +70,7 @@ describe('iOS', () => {
     const source = 'node_modules/react-native-health/RCTAppleHealthKit/RCTAppleHealthKit';
     expect(await read(`${source}.m`)).not.toContain('setBridge:');
     expect(await read(`${source}+Queries.m`)).toContain('--unfinished == 0');
+    expect(await read(`${source}+Utils.m`)).toContain('static NSDateFormatter');
   });
 });
 

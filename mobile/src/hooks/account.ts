@@ -14,7 +14,7 @@ import {
 } from '../stores/session';
 import { forgetUploadsOf } from '../stores/uploadQueue';
 
-export const accountKeys = { me: ['account', 'me'] as const };
+const accountKeys = { me: ['account', 'me'] as const };
 
 /** The signed-in user, for the signed-in screens. */
 export function useAccount(): User {

@@ -73,7 +73,7 @@ export function changeUpload(key: UploadKey, change: RunUpload): Promise<void> {
   return useUploadQueue.save({ byUserId: { ...byUserId, [key.userId]: uploads } });
 }
 
-export function dueNow(): Schedule {
+function dueNow(): Schedule {
   return { dueAt: Date.now(), failedTries: 0 };
 }
 

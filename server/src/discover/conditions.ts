@@ -1,5 +1,5 @@
-import { TERRAINS } from '@running-routes/core/contract';
-import type { RouteSearch } from '@running-routes/core/filters';
+import { TERRAINS, type Terrain } from '@running-routes/core/contract';
+import type { RouteSearch, SearchArea } from '@running-routes/core/filters';
 import { bboxAround, splitAtAntimeridian, type Bbox, type LatLng } from '@running-routes/core/geo';
 import { sql, type RawBuilder } from 'kysely';
 import { boxLiteral, circleLiteral } from './literals';
@@ -10,11 +10,15 @@ export type Sql = RawBuilder<unknown>;
 
 export const PLANE_START = sql`plane_point(start_lat, start_lng)`;
 export const LENGTH = sql`point(distance_m, 0)`;
-const TERRAIN_AND_STARS = sql`terrain_and_stars(distance_m, elevation_gain_m, rating_sum, rating_count)`;
+export const TERRAIN_AND_STARS = sql`terrain_and_stars(distance_m, elevation_gain_m, rating_sum, rating_count)`;
 
 export function allOf(...conditions: (Sql | false | undefined)[]): Sql {
   const present = conditions.filter((condition) => !!condition);
   return present.length > 0 ? sql.join(present, sql` and `) : sql`true`;
+}
+
+export function anyOf(conditions: readonly Sql[]): Sql {
+  return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
 function within(point: Sql, box: Bbox): Sql {
@@ -22,7 +26,7 @@ function within(point: Sql, box: Bbox): Sql {
 }
 
 /** For a box that does not cross the antimeridian. */
-export function startsInBox(box: Bbox): Sql {
+function startsInBox(box: Bbox): Sql {
   return within(sql`point(start_lng, start_lat)`, box);
 }
 
@@ -33,32 +37,36 @@ export function startsInCircle(centre: LatLng, radiusM: number): Sql {
   return sql`${startsInBox(bboxAround(centre, radiusM))} and not ${inDisc}`;
 }
 
+/** Disjoint conditions, each of which the index can scan in order. */
+export function startAreas(area: SearchArea): Sql[] {
+  if (area.kind === 'view') return splitAtAntimeridian(area.bbox).map(startsInBox);
+  return [area.kind === 'circle' ? startsInCircle(area.centre, area.radiusM) : allOf()];
+}
+
 /** True for every line that touches the view, and for some that only come near it. */
 export function mayTouch(view: Bbox): Sql {
   const parts = splitAtAntimeridian(view).map((part) => {
     const box = sql`${boxLiteral(part)}::box`;
     return sql`line_bounds(west, south, east, north) && ${box} and ${box} && any(cover)`;
   });
-  return sql`(${sql.join(parts, sql` or `)})`;
+  return anyOf(parts);
 }
 
-/** The filters by terrain, stars and loop. */
-export function hasTraits({ terrain, minRating, loopOnly }: RouteSearch): Sql {
-  const code = terrain && TERRAINS.indexOf(terrain) + 1;
-  const accepted: Bbox = [code ?? 0, minRating ?? 0, code ?? TERRAINS.length, 5];
-  return allOf(
-    (terrain ?? minRating) !== undefined && within(TERRAIN_AND_STARS, accepted),
-    loopOnly && sql`is_loop`,
-  );
+/** The x of `terrain_and_stars`. */
+export function terrainCode(terrain: Terrain): number {
+  return TERRAINS.indexOf(terrain) + 1;
 }
 
 /** All that a route must satisfy, apart from where it is. */
 export function matchesFilters(search: RouteSearch, blockedAuthorIds: readonly string[]): Sql {
-  const { minM, maxM, words } = search;
+  const { minM, maxM, terrain, minRating, loopOnly, words } = search;
+  const code = terrain && terrainCode(terrain);
+  const accepted: Bbox = [code ?? 0, minRating ?? 0, code ?? TERRAINS.length, 5];
   return allOf(
     sql`status = 'active'`,
     (minM ?? maxM) !== undefined && within(LENGTH, [minM ?? 0, 0, maxM ?? Number.MAX_VALUE, 0]),
-    hasTraits(search),
+    (terrain ?? minRating) !== undefined && within(TERRAIN_AND_STARS, accepted),
+    loopOnly && sql`is_loop`,
     words && sql`words @@ ${wordsQuery(words)}::tsquery`,
     sql`owner_id <> all(${blockedAuthorIds}::uuid[])`,
   );

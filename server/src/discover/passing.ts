@@ -11,7 +11,7 @@ import {
 } from '@running-routes/core/geo';
 import { sql } from 'kysely';
 import { runPrepared, type Database } from '../database';
-import { POINT_COUNT, sliceGeometry, unpackGeometry } from '../routes/geometry';
+import { POINT_COUNT, sliceGeometry, unpackPoints } from '../routes/geometry';
 import { mayTouch, type Sql } from './conditions';
 import { boxArrayLiteral } from './literals';
 import { sortAll, type Candidates } from './queries';
@@ -67,7 +67,7 @@ async function keepTouching(
   const doubtful = routes.map(({ id }) => id).filter((id) => !touching.has(id));
   if (doubtful.length > 0) {
     for (const { id, points } of await piecesNear(db, doubtful, view)) {
-      if (lineTouchesBbox(unpackGeometry(points), view)) touching.add(id);
+      if (lineTouchesBbox(unpackPoints(points), view)) touching.add(id);
     }
   }
   return routes.filter(({ id }) => touching.has(id));

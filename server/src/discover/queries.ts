@@ -3,10 +3,13 @@ import { sql } from 'kysely';
 import { runPrepared, type Database } from '../database';
 import type { Sql } from './conditions';
 
+/** Named as the API names them, to be run without the plugin that would copy every row to do so. */
 export const SUMMARY_COLUMNS = sql`
-  id, title, distance_m, elevation_gain_m, is_loop, start_lat, start_lng, place_name,
-  rating_sum::float8 / greatest(rating_count, 1) as rating_avg, rating_count, is_sample, preview,
-  to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as created_at`;
+  id, title, distance_m as "distanceM", elevation_gain_m as "elevationGainM", is_loop as "isLoop",
+  start_lat as "startLat", start_lng as "startLng", place_name as "placeName",
+  rating_sum::float8 / greatest(rating_count, 1) as "ratingAvg", rating_count as "ratingCount",
+  is_sample as "isSample", preview,
+  to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"`;
 
 /** The routes that a search may return, wherever they are. */
 export interface Candidates {
@@ -17,9 +20,11 @@ export interface Candidates {
 }
 
 function firstOf(db: Database, keyed: Sql, count: number): Promise<SearchableRoute[]> {
+  // Cut first, or the columns would be worked out for every route that is sorted.
+  const first = sql`select * from (${keyed}) keyed order by key, id limit ${sql.lit(count)}`;
   return runPrepared<SearchableRoute>(
-    db,
-    sql`select ${SUMMARY_COLUMNS} from (${keyed}) keyed order by key, id limit ${sql.lit(count)}`,
+    db.withoutPlugins(),
+    sql`select ${SUMMARY_COLUMNS} from (${first}) first order by key, id`,
   );
 }
 

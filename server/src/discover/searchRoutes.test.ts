@@ -1,18 +1,24 @@
 import { routeQuerySchema, SORTS, TERRAINS, type RouteQuery } from '@running-routes/core/contract';
 import { resolveSearch, selectRoutes } from '@running-routes/core/filters';
-import { bboxAround, bboxFromEdges, type LatLng } from '@running-routes/core/geo';
+import { bboxAround, bboxFromEdges, type Bbox, type LatLng } from '@running-routes/core/geo';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { useTestServer } from '../testing';
 import { searchRoutes } from './searchRoutes';
+import { SHORTLIST_SIZES } from './shortlist';
 import { CROWDED, HUBS, seedWorld, WORDS, type World } from './testing/world';
+
+// Scaled to this world, so that searches meet every kind of shortlist.
+Object.assign(SHORTLIST_SIZES, { whole: 400, leading: 130, sorted: 2000 });
 
 const server = useTestServer({}, { keepData: true });
 let world: World;
 beforeAll(async () => {
   world = await seedWorld(server);
 });
+
+const WORLD: Bbox = [-180, -90, 180, 90];
 
 const between = (min: number, max: number) =>
   fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => min + ((max - min) * step) / 1e6);
@@ -118,9 +124,12 @@ describe('searchRoutes gives what core defines', () => {
     ['a circle that holds the south pole', { lat: -40, lng: 170, radiusKm: 7000 }],
     ['a circle across the antimeridian', { lat: -16.8, lng: -180, sort: 'date' }],
     ['a view across the antimeridian', { bbox: [179.99, -17, -179.99, -16], sort: 'rating' }],
-    ['a length too common for a shortlist', { bbox: [-180, -90, 180, 90], maxKm: 100 }],
+    ['a length too common for a shortlist', { bbox: WORLD, maxKm: 100, sort: 'date' }],
     ['the first of a long list by length', { q: 'l', maxKm: 100, sort: 'distance', order: 'desc' }],
-    ['a length rare enough for one', { bbox: [-180, -90, 180, 90], minKm: 3, maxKm: 3 }],
+    ['a kind rare enough to list', { bbox: WORLD, minKm: 4, maxKm: 4, terrain: 'hilly' }],
+    ['the newest of a kind few enough to sort', { bbox: WORLD, terrain: 'flat', sort: 'date' }],
+    ['the best of them in the south', { bbox: [-180, -90, 180, -1], minRating: 4, sort: 'rating' }],
+    ['the nearest as seen from an empty ocean', { bbox: WORLD, lat: -50, lng: -140 }],
   ])('for %s', async (_name, given) => {
     expect(await expectSameAsCore(given)).toBe(100);
   });

@@ -1,26 +1,15 @@
 import { MAX_RESULTS, type RouteResults } from '@running-routes/core/contract';
-import {
-  rankRoutes,
-  type RouteSearch,
-  type SearchableRoute,
-  type SearchArea,
-} from '@running-routes/core/filters';
-import { splitAtAntimeridian } from '@running-routes/core/geo';
+import { rankRoutes, type RouteSearch, type SearchableRoute } from '@running-routes/core/filters';
 import { sql } from 'kysely';
 import type { Database } from '../database';
-import { allOf, matchesFilters, startsInBox, startsInCircle, type Sql } from './conditions';
+import { matchesFilters, startAreas } from './conditions';
 import { sortKey } from './keys';
 import { findNearest } from './nearest';
 import { findPassing } from './passing';
 import { walk, type Candidates } from './queries';
-import { shortlistByLength } from './shortlist';
+import { findShortlist } from './shortlist';
 
 export type SearchRoutes = typeof searchRoutes;
-
-function startAreas(area: SearchArea): Sql[] {
-  if (area.kind === 'view') return splitAtAntimeridian(area.bbox).map(startsInBox);
-  return [area.kind === 'circle' ? startsInCircle(area.centre, area.radiusM) : allOf()];
-}
 
 function findStarting(candidates: Candidates, search: RouteSearch): Promise<SearchableRoute[]> {
   const [areas, key] = [startAreas(search.area), sortKey(search)];
@@ -38,7 +27,7 @@ export async function searchRoutes(
   const { area, words } = search;
   if (words?.length === 0) return { routes: [], more: false };
   const filters = matchesFilters(search, blockedAuthorIds);
-  const shortlist = await shortlistByLength(db, search);
+  const shortlist = await findShortlist(db, search);
   if (shortlist && !shortlist.isComplete) {
     const leading = await findStarting({ db, filters, source: shortlist.source }, search);
     if (leading.length > MAX_RESULTS) return rankRoutes(leading, search);

@@ -21,8 +21,12 @@ export function packGeometry(points: readonly PublishedPoint[]): Buffer {
 
 export function unpackGeometry(bytes: Buffer): PublishedPoint[] {
   if (bytes[0] !== FORMAT) throw new Error(`Unknown geometry format ${bytes[0]}`);
+  return unpackPoints(bytes.subarray(1));
+}
+
+export function unpackPoints(bytes: Buffer): PublishedPoint[] {
   const points: PublishedPoint[] = [];
-  for (let at = 1; at < bytes.length; at += POINT_BYTES) {
+  for (let at = 0; at < bytes.length; at += POINT_BYTES) {
     const point: PublishedPoint = { lat: bytes.readDoubleLE(at), lng: bytes.readDoubleLE(at + 8) };
     const altM = bytes.readDoubleLE(at + 16);
     if (!Number.isNaN(altM)) point.altM = altM;
@@ -35,11 +39,11 @@ export function unpackGeometry(bytes: Buffer): PublishedPoint[] {
 /** In SQL: how many points `geometries.points` holds. */
 export const POINT_COUNT = sql<number>`(octet_length(points) / ${sql.lit(POINT_BYTES)})`;
 
-/** In SQL: some consecutive points of `geometries.points`, as a geometry of their own. */
+/** In SQL: some consecutive points of `geometries.points`, for `unpackPoints`. */
 export function sliceGeometry(
   first: RawBuilder<unknown>,
   count: RawBuilder<unknown>,
 ): RawBuilder<Buffer> {
   const bytes = sql.lit(POINT_BYTES);
-  return sql`substr(points, 1, 1) || substr(points, 2 + (${first}) * ${bytes}, (${count}) * ${bytes})`;
+  return sql`substr(points, 2 + (${first}) * ${bytes}, (${count}) * ${bytes})`;
 }

@@ -11,7 +11,6 @@ import { seededRandom } from '@running-routes/core/samples';
 import { packGeometry } from '../../routes/geometry';
 import { describeRoute } from '../../routes/upload';
 import { anUpload, type TestServer } from '../../testing';
-import { LONGEST_SHORTLIST } from '../shortlist';
 
 export const CROWDED = { lat: 48.15, lng: 11.58 };
 export const HUBS: LatLng[] = [
@@ -33,6 +32,7 @@ export const WORDS = [
   'Uferpromenadenweg',
 ];
 
+const SCATTERED = 4400;
 const DETOURS = 350;
 const DETOURED = { lat: 40, lng: -100 };
 
@@ -117,7 +117,7 @@ export async function seedWorld({ db, gazetteer, signIn }: TestServer): Promise<
     return { row, points };
   };
   const all = [
-    ...Array.from({ length: 1.1 * LONGEST_SHORTLIST }, () => stored(randomLine())),
+    ...Array.from({ length: SCATTERED }, () => stored(randomLine())),
     ...Array.from({ length: DETOURS }, (_, index) =>
       stored(lineAcrossDetoured(index % 2 ? 0 : 30, index % 2 === 1), { status: 'active' }),
     ),

@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { accountEndpoints } from './accounts/endpoints';
 import { signInEndpoints } from './accounts/signInEndpoints';
 import type { Dependencies } from './dependencies';
@@ -28,11 +28,10 @@ const BODY_LIMIT_BYTES = 1_000_000;
 async function addPlumbing(app: App, dependencies: Dependencies): Promise<void> {
   acceptInput(app);
   // Parsing drops any field that the contract lacks, and is quicker than zod's `encode`.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return (answer) => JSON.stringify(compiled.parse(answer));
+  });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   app.addHook('onResponse', logAnswer);

@@ -1,6 +1,6 @@
 import { isErrorCode } from '@running-routes/core/contract';
 import type { FastifyInstance } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 function refusalFor([issue]: z.core.$ZodIssue[], part = 'body'): Refusal {
@@ -23,8 +23,11 @@ export function acceptInput(app: FastifyInstance): void {
     done(new Refusal('invalid_json', { message: 'Send the body as application/json' }));
   });
 
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error: refusalFor(error.issues, httpPart) } : { value: data };
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => {
+    const compiled = z.compile(schema);
+    return (input) => {
+      const { data, error } = compiled.safeParse(input);
+      return error ? { error: refusalFor(error.issues, httpPart) } : { value: data };
+    };
   });
 }

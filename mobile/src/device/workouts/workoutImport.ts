@@ -97,8 +97,8 @@ export class WorkoutImport {
       onProgress({ done: this.tried.size, total, hasMore });
       await this.importOne(workout);
     }
-    if (areChanges)
-      for (const workout of workouts.filter(isStored)) await this.updateRoute(workout);
+    const changed = areChanges ? workouts.filter(isStored) : [];
+    for (const workout of changed) await this.updateRoute(workout);
     for (const id of droppedIds) this.waiting.delete(id);
     await useWorkoutLedger.save({ cursor, waiting: [...this.waiting.values()] });
   }

@@ -28,30 +28,6 @@ async function swapStars(
   return replaced?.stars ?? null;
 }
 
-/** The route must be locked, and `starCounts` read under that lock. */
-async function changeRating(
-  trx: Database,
-  rater: Rater,
-  starCounts: number[],
-  stars: number | null,
-): Promise<RatingSummary> {
-  const before = summariseRatings(starCounts, await swapStars(trx, rater, stars));
-  if (before.myRating === stars) return before;
-  const after = withMyRating(before, stars);
-  await runPrepared(
-    trx,
-    trx
-      .updateTable('routes')
-      .set({
-        starCounts: after.starCounts,
-        ratingCount: after.ratingCount,
-        ratingSum: Math.round(after.ratingAvg * after.ratingCount),
-      })
-      .where('id', '=', rater.routeId),
-  );
-  return after;
-}
-
 /** Gives, changes or (with null) removes a user's rating. */
 export function rateRoute(
   db: Database,
@@ -60,20 +36,35 @@ export function rateRoute(
 ): Promise<RatingSummary> {
   return inTransaction(db, async (trx) => {
     const { starCounts } = await lockOthersRoute(trx, rater.userId, rater.routeId);
-    return changeRating(trx, rater, starCounts, stars);
+    const before = summariseRatings(starCounts, await swapStars(trx, rater, stars));
+    if (before.myRating === stars) return before;
+    const after = withMyRating(before, stars);
+    await runPrepared(
+      trx,
+      trx
+        .updateTable('routes')
+        .set({
+          starCounts: after.starCounts,
+          ratingCount: after.ratingCount,
+          ratingSum: Math.round(after.ratingAvg * after.ratingCount),
+        })
+        .where('id', '=', rater.routeId),
+    );
+    return after;
   });
 }
 
 /** Removes all of a user's ratings, those of hidden routes too. */
 export async function withdrawRatings(trx: Database, userId: string): Promise<void> {
-  const rated = await trx
-    .selectFrom('routes')
-    .select(['id', 'starCounts'])
-    .where('id', 'in', trx.selectFrom('ratings').select('routeId').where('userId', '=', userId))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  for (const { id, starCounts } of rated) {
-    await changeRating(trx, { routeId: id, userId }, starCounts, null);
-  }
+  // Routes before ratings, as `rateRoute` locks them, and in one order for all who leave at once.
+  await sql`
+    select from routes where id in (select route_id from ratings where user_id = ${userId})
+    order by id for no key update`.execute(trx);
+  await sql`
+    with withdrawn as (delete from ratings where user_id = ${userId} returning route_id, stars)
+    update routes set
+      star_counts[stars] = star_counts[stars] - 1,
+      rating_count = rating_count - 1,
+      rating_sum = rating_sum - stars
+    from withdrawn where id = route_id`.execute(trx);
 }

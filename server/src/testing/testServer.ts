@@ -14,7 +14,7 @@ import { readSettings, type Settings } from '../settings';
 import { Client, injectInto, type Runner } from './client';
 import { createStorage, openStorage } from './storage';
 
-export const ADMIN_TOKEN = 'the-moderator-of-these-tests';
+const ADMIN_TOKEN = 'the-moderator-of-these-tests';
 
 /** The real one takes a second or two to load. Tests of places pass it in. */
 const EVERYWHERE_IS_HAMBURG = {
@@ -75,7 +75,7 @@ export async function buildTestServer(
 }
 
 /** The names of the tables that hold data. */
-export async function dataTables(db: Database): Promise<string[]> {
+async function dataTables(db: Database): Promise<string[]> {
   const tables = await db.introspection.getTables();
   return tables.map(({ name }) => name).filter((name) => name !== 'installation');
 }
@@ -89,7 +89,7 @@ export async function everyRow(db: Database): Promise<Record<string, string[]>> 
   return Object.fromEntries(await Promise.all(tables));
 }
 
-export async function emptyDatabase(db: Database): Promise<void> {
+async function emptyDatabase(db: Database): Promise<void> {
   const deletions = (await dataTables(db)).map((table) => `delete from ${table};`);
   await sql.raw(`${deletions.join('')} update installation set samples = 'absent'`).execute(db);
 }

@@ -1,4 +1,4 @@
-// Installs the dependencies when they are missing or older than the lockfile.
+// Installs the dependencies when they are missing or older than the lockfile or a patch.
 // With --server, an install of the server's alone, as in production, is enough.
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
@@ -7,7 +7,8 @@ import { ROOT, run, STDERR_ONLY } from './run.js';
 /** @type {(path: string) => number} */
 const changedAt = (path) => statSync(join(ROOT, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
-const isStale = changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json');
+const installedAt = changedAt('node_modules/.package-lock.json');
+const isStale = ['package-lock.json', 'patches'].some((path) => changedAt(path) > installedAt);
 const lacksTools = !existsSync(join(ROOT, 'node_modules/vitest'));
 
 if (isStale || (lacksTools && !process.argv.includes('--server'))) {

@@ -4,7 +4,7 @@ import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT, run, STDERR_ONLY } from './run.js';
 
-/** patches/ mends native code, so an install without the app or the tools has nothing to patch. */
+/** patches/ mends the app's libraries, so a server's own install has nothing to patch. */
 function applyPatches() {
   const needed = ['patch-package', 'react-native-health'];
   if (needed.every((name) => existsSync(join(ROOT, 'node_modules', name)))) {

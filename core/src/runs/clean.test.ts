@@ -25,6 +25,13 @@ describe('bad fixes', () => {
     expect(facts).toMatchObject({ pointCount: 1001, distanceM: 3000 });
   });
 
+  test.each([
+    ['the whole run', [...RUN, { ...RUN[0]!, gap: true }, ...RUN.slice(1)]],
+    ['an overlap', [...RUN.slice(0, 600), ...RUN.slice(400)]],
+  ])('a stretch that is written twice counts once: %s', (_, points) => {
+    expect(finished(points)).toEqual(finished(RUN));
+  });
+
   test('the equator and the Greenwich meridian are real places', () => {
     expect(finished(straightRun(100, { from: { lat: 51.47, lng: 0 } })).points).toHaveLength(101);
     expect(finished(straightRun(100, { from: { lat: 0, lng: 32.5 } })).points).toHaveLength(101);

@@ -34,6 +34,16 @@ function realFixes(points: readonly RoutePoint[]): RoutePoint[] {
   return fixes;
 }
 
+/** A file that was merged or synced twice holds a stretch again, and its times jump back to it. */
+function withoutRepeats(fixes: RoutePoint[]): RoutePoint[] {
+  if (!fixes.some(({ t = NaN }, index) => t < (fixes[index - 1]?.t ?? NaN))) return fixes;
+  const seen = new Set<string>();
+  return fixes.filter(({ lat, lng, t }) => {
+    const key = `${t} ${lat} ${lng}`;
+    return t === undefined || (!seen.has(key) && seen.add(key));
+  });
+}
+
 /** Apps that must write an altitude write 0, and route planners give every point one time. */
 function dropFillers(fixes: readonly RoutePoint[]): void {
   const firstTime = fixes.find(({ t }) => t !== undefined)?.t;
@@ -46,7 +56,7 @@ function dropFillers(fixes: readonly RoutePoint[]): void {
 
 /** The points that were really run, with `gap` after every pause. */
 export function cleanPoints({ points, pauses = [] }: Recording): RoutePoint[] {
-  const fixes = withoutStatedPauses(realFixes(points), pauses);
+  const fixes = withoutStatedPauses(withoutRepeats(realFixes(points)), pauses);
   dropFillers(fixes);
   const typical = typicalStep(fixes);
   // Before, as a bad fix beside a pause shows only then; and after, as a spike leaves a silence.

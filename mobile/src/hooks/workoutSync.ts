@@ -1,5 +1,5 @@
 import { focusManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
 import { workoutSource } from '../device/workouts';
 import { useSampleAccess } from '../device/workouts/sampleWorkouts';
@@ -126,12 +126,21 @@ export function useAccessSettings(): UseMutationResult<void, Error, void> {
   });
 }
 
-/** One tap opens one dialog. If the user allows all routes there, the rest follow unasked. */
+/**
+ * One tap opens one dialog, each time for an older route, so that a declined one blocks no other.
+ * If the user allows all routes there, the rest follow unasked.
+ */
 export function useRouteConsent(): UseMutationResult<void, Error, void> {
+  const lastAskedStart = useRef(Infinity);
   return useMutation({
     mutationFn: async () => {
-      const [newest] = waitingFor('consent_needed', useWorkoutLedger.getState().waiting);
-      if (newest) await workoutSource?.requestRoute?.(newest);
+      const waiting = waitingFor('consent_needed', useWorkoutLedger.getState().waiting);
+      const next =
+        waiting.find(({ startedAt }) => startedAt < lastAskedStart.current) ?? waiting[0];
+      if (next) {
+        lastAskedStart.current = next.startedAt;
+        await workoutSource?.requestRoute?.(next);
+      }
       await syncWorkouts({ isThorough: false });
     },
   });

@@ -84,7 +84,7 @@ test('measures the route when distances are not allowed', async () => {
   expect((await storedRuns())[0]!.distanceM).toBeCloseTo(2000, -2);
 });
 
-test('opens one consent dialog for each tap, and none by itself', async () => {
+test('opens one consent dialog for each tap, past a declined route, and none by itself', async () => {
   const ids = recordDaily(13);
   phone.areRoutesAllowed = false;
   await launchWithWatch();
@@ -100,7 +100,7 @@ test('opens one consent dialog for each tap, and none by itself', async () => {
   phone.routeDialog = 'once';
   await screen.findByRole('button', { name: 'Allow', busy: false });
   await tap('Allow');
-  await expectImported(['run-1']);
+  await expectImported(['run-2']);
 
   phone.routeDialog = 'always';
   await screen.findByRole('button', { name: 'Allow', busy: false });

@@ -18,6 +18,7 @@ function buildPackage() {
   delete process.env.npm_config_global;
   delete process.env.npm_config_location;
   delete process.env.npm_config_dry_run;
+  delete process.env.npm_config_json;
   run('node', ['scripts/install.js']);
   run('node', ['--import', 'tsx', 'scripts/package/build.ts'], STDERR_ONLY);
 }

@@ -8,6 +8,11 @@ import { openMyRuns, runCards } from './steps/runs';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const listTitle = (page: Page) => page.getByRole('heading', { name: /^\d+ routes?$/ });
 
+async function sortBy(page: Page, name: string): Promise<void> {
+  await button(page, /^Sort by/).click();
+  await page.getByRole('radio', { name }).click();
+}
+
 function searchesOf(page: Page): URLSearchParams[] {
   const searches: URLSearchParams[] = [];
   page.on('request', (request) => {
@@ -109,14 +114,15 @@ test.describe('in Altona', () => {
   }) => {
     await openDiscover(page, server.url);
     await expect(listTitle(page)).toHaveText('14 routes');
-    await page.getByTestId('route-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    await sortBy(page, 'Longest');
     await expect(routeCards(page, '12.10 km')).toHaveCount(1);
     await button(page, 'Filters').click();
     await page.getByLabel('Maximum distance').fill('10');
     await button(page, 'Apply (11)').click();
-    await expect(routeCards(page)).toHaveCount(11);
-    await expect(routeCards(page, '3.10 km')).toHaveCount(1);
+    await expect(listTitle(page)).toHaveText('11 routes');
     await expect(routeCards(page, '12.10 km')).toHaveCount(0);
+    await sortBy(page, 'Shortest');
+    await expect(routeCards(page, '3.10 km')).toHaveCount(1);
   });
 
   test('the map is searched after the user moves it, and pins and cards agree', async ({
@@ -126,7 +132,12 @@ test.describe('in Altona', () => {
     const searches = searchesOf(page);
     await openDiscover(page, server.url);
     await expect(page.getByText('within 10 km')).toBeVisible();
-    await button(page, 'Show Volkspark-Runde on the map').click();
+    const show = button(page, 'Show Volkspark-Runde on the map');
+    await expect(async () => {
+      await page.getByTestId('route-list').evaluate((list) => (list.scrollTop += 200));
+      await expect(show).toBeVisible({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+    await show.click();
     await expect(button(page, 'Start of Volkspark-Runde')).toHaveAttribute('aria-current', 'true');
     await button(page, 'Go to my location').click();
     await expect(page.getByRole('img', { name: 'Your location' })).toBeInViewport();

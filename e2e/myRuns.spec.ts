@@ -76,3 +76,17 @@ test('the list keeps its place through Back, and starts over for a new order', a
   await page.getByRole('button', { name: 'Apply (60)' }).click();
   await expect(runCards(page, 'Sun 3 May')).toBeInViewport();
 });
+
+test('a second tab follows imports and deletions', async ({ page, context }) => {
+  await openMyRuns(page, { watchRuns: false });
+  const other = await context.newPage();
+  await other.goto('/runs');
+  await other.getByRole('heading', { name: 'My Runs' }).waitFor();
+  await readSummary(await importFiles(page, [gpxRun(1, 2000), gpxRun(2, 3000)]));
+  await expect(runCards(other)).toHaveCount(2);
+
+  await runCards(other).first().click();
+  await other.getByRole('button', { name: 'Delete run' }).click();
+  await other.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(runCards(page)).toHaveCount(1);
+});

@@ -11,6 +11,7 @@ import { watchConnectivity } from './device/connectivity';
 import { startCrashReports } from './device/crashReports';
 import { useDocumentLanguage } from './device/documentLanguage';
 import { queryClient, showFailure } from './hooks/queryClient';
+import { libraryQuery } from './hooks/runLibrary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { loadPersistedStores } from './stores/persistedStore';
 import { resumeSession } from './stores/session';
@@ -24,6 +25,8 @@ watchConnectivity();
 function useStoredState(): boolean {
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
+    // The runs are read while the first screen is being built.
+    void queryClient.prefetchQuery(libraryQuery);
     void loadPersistedStores()
       .then(resumeSession)
       .catch(showFailure)

@@ -10,20 +10,29 @@ export interface FilterableRun extends Course {
   localDay: string;
 }
 
-/** The runs that My Runs lists, in order. */
-export function selectRuns<Run extends FilterableRun>(
+/** The runs that match, in the order given. */
+export function filterRuns<Run extends FilterableRun>(
   runs: readonly Run[],
   filters: FilterState,
   favouriteIds: ReadonlySet<string>,
 ): Run[] {
-  const { favouritesOnly, from, to, sort, order } = filters;
-  const matching = runs.filter(
+  const { favouritesOnly, from, to } = filters;
+  return runs.filter(
     (run) =>
       (!favouritesOnly || favouriteIds.has(run.id)) &&
       (!from || run.localDay >= from) &&
       (!to || run.localDay <= to) &&
       matchesCourse(run, filters),
   );
+}
+
+/** The runs that My Runs lists, in order. */
+export function selectRuns<Run extends FilterableRun>(
+  runs: readonly Run[],
+  filters: FilterState,
+  favouriteIds: ReadonlySet<string>,
+): Run[] {
+  const { sort, order } = filters;
   const keyOf = (run: Run): number => (sort === 'distance' ? run.distanceM : run.datedAt);
-  return sortedBy(matching, keyOf, orderOf(sort, order));
+  return sortedBy(filterRuns(runs, filters, favouriteIds), keyOf, orderOf(sort, order));
 }

@@ -3,7 +3,7 @@ import type { RouteQuery, RouteResults } from '@running-routes/core/contract';
 import { activeFilters, unfiltered, type FilterState } from '@running-routes/core/filters';
 import type { RoutePoint } from '@running-routes/core/geo';
 import { keepPreviousData, skipToken, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo } from 'react';
 import { api, failedWith } from '../api';
 import { useIsOnline } from '../device/connectivity';
 import { lastRoutes } from '../stores/discover';
@@ -57,6 +57,16 @@ function useRefreshOnReturn(): void {
   );
 }
 
+/** Stores an answer once it is on screen, since writing 300 routes would hold it up. */
+function useCaching(area: Area, filters: FilterState, answer: RouteResults | undefined): void {
+  const latest = useMemo(() => answer && { area, filters, answer }, [area, filters, answer]);
+  const shown = useDeferredValue(latest);
+  useEffect(() => {
+    if (shown)
+      lastRoutes.write(withAnswer(lastRoutes.read(), shown.area, shown.filters, shown.answer));
+  }, [shown]);
+}
+
 /** The routes of an area: from the server, and from the cache when it can't be reached. */
 export function useFoundRoutes(area: Area, filters: FilterState): FoundRoutes {
   const isOnline = useIsOnline();
@@ -71,17 +81,15 @@ export function useFoundRoutes(area: Area, filters: FilterState): FoundRoutes {
   );
   useRefreshOnReturn();
 
-  useEffect(() => {
-    if (answer) lastRoutes.write(withAnswer(lastRoutes.read(), area, filters, answer));
-  }, [answer, area, filters]);
-  const cached = lastRoutes.use();
+  useCaching(area, filters, answer);
+
+  const needed = mayBeFilteredOut ? [filtered, all] : [filtered];
+  const error = needed.find((query) => query.error && !query.isFetching)?.error ?? null;
+  const cached = lastRoutes.use(!isOnline || !!error);
   const cachedResults = useMemo(
     () => (cached ? selectCached(cached, filters) : undefined),
     [cached, filters],
   );
-
-  const needed = mayBeFilteredOut ? [filtered, all] : [filtered];
-  const error = needed.find((query) => query.error && !query.isFetching)?.error ?? null;
   const retry = (): void => needed.forEach((query) => void query.refetch());
   if (!isOnline || error) {
     // A failure shows nothing from another area, which would pass for this one's routes.
@@ -111,7 +119,7 @@ export function useDraftMatches(
   draft: FilterState | null,
 ): { count: number; more: boolean } | undefined {
   const isOnline = useIsOnline();
-  const cached = lastRoutes.use();
+  const cached = lastRoutes.use(!isOnline);
   const isSettled = useDebounced(draft) === draft;
   const query = areaQuery(area, draft ?? unfiltered('nearest'));
   const { data } = useQuery(routeSearch(query, isOnline && !!draft && isSettled));

@@ -3,6 +3,7 @@ import type { RoutePoint } from '@running-routes/core/geo';
 import { isSameRun, type ImportedRun } from '@running-routes/core/runs';
 import { queryOptions } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
+import { shareWithOtherTabs } from '../device/otherTabs';
 import {
   DamagedRunError,
   downloadedRun,
@@ -43,18 +44,36 @@ function inTurn<Result>(change: (runs: Run[]) => Promise<Result>): Promise<Resul
   return result;
 }
 
-function replaceEntry(id: string, ...replacement: Run[]): void {
+interface Change {
+  id: string;
+  /** Left out for a deletion. */
+  run?: Run;
+  hasNewPoints?: boolean;
+}
+
+function applyChange({ id, run, hasNewPoints }: Change): void {
   const replaced = ({ runs, damagedIds }: RunLibrary): RunLibrary => ({
-    runs: runs.filter((run) => run.id !== id).concat(replacement),
+    runs: runs.filter((other) => other.id !== id).concat(run ?? []),
     damagedIds: damagedIds.filter((damagedId) => damagedId !== id),
   });
   queryClient.setQueryData(libraryQuery.queryKey, (library) => library && replaced(library));
+  if (hasNewPoints) void queryClient.invalidateQueries({ queryKey: runKeys.points(id) });
+}
+
+// In turn, so that a library that is still being read gets the change too.
+const tellOtherTabs = shareWithOtherTabs<Change>(
+  'runs',
+  (change) => void Promise.allSettled([inTurn(async () => applyChange(change))]),
+);
+
+function announce(change: Change): void {
+  applyChange(change);
+  tellOtherTabs(change);
 }
 
 async function store(stored: StoredRun, points?: readonly RoutePoint[]): Promise<Run> {
   const run = await runStorage.write(stored, points);
-  replaceEntry(run.id, run);
-  if (points) void queryClient.invalidateQueries({ queryKey: runKeys.points(run.id) });
+  announce({ id: run.id, run, hasNewPoints: !!points });
   return run;
 }
 
@@ -115,7 +134,7 @@ export function deleteRun(runId: string): Promise<void> {
   return inTurn(async (runs) => {
     const run = runs.find(({ id }) => id === runId);
     await runStorage.remove(runId);
-    replaceEntry(runId);
+    announce({ id: runId });
     if (run?.source === 'recorded') await cancelForEveryAccount(run.workoutHash);
     // A star without its run is harmless, so a full device need not fail the deletion.
     await Promise.allSettled([markFavourite(runId, false)]);

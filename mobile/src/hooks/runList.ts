@@ -1,4 +1,4 @@
-import { selectRuns, type FilterState } from '@running-routes/core/filters';
+import { filterRuns, selectRuns, unfiltered, type FilterState } from '@running-routes/core/filters';
 import { useMemo } from 'react';
 import { useFavourites } from '../stores/favourites';
 import type { Run } from './runs';
@@ -21,13 +21,22 @@ export function useRunsFrom(runs: Runs, source: SourceChoice): Runs {
   );
 }
 
-/** The runs that are not hidden and match, in order. None without `filters`. */
+/** The runs that are not hidden and match. None without `filters`. */
 export function useMatchingRuns(runs: Runs, filters: FilterState | null): Run[] {
-  // A star must not sort the list again unless the list depends on it.
+  // A star must not filter the list again unless the list depends on it.
   const favouriteIds = useFavourites(({ runIds }) => (filters?.favouritesOnly ? runIds : null));
   return useMemo(() => {
     if (!runs || !filters) return [];
-    const visible = runs.filter(({ hidden }) => !hidden);
-    return selectRuns(visible, filters, new Set(favouriteIds));
+    return filterRuns(runs, filters, new Set(favouriteIds)).filter(({ hidden }) => !hidden);
   }, [runs, filters, favouriteIds]);
+}
+
+/** The matching runs in order. Sorting is the slow part, so a change of filter keeps the order. */
+export function useListedRuns(runs: readonly Run[], filters: FilterState): Run[] {
+  const { sort, order } = filters;
+  const sorted = useMemo(
+    () => selectRuns(runs, unfiltered(sort, order), new Set()),
+    [runs, sort, order],
+  );
+  return useMatchingRuns(sorted, filters);
 }

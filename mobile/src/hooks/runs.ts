@@ -11,7 +11,6 @@ import { runStorage, type Run, type RunLibrary } from '../device/runStorage';
 import { addDownload, downloadOf, libraryQuery, runKeys } from './runLibrary';
 
 export type { DownloadedRun, RecordedRun, Run } from '../device/runStorage';
-export { addRun } from './runLibrary';
 
 export function useRunLibrary(): UseQueryResult<RunLibrary> {
   return useQuery(libraryQuery);

@@ -10,7 +10,8 @@ export type RecentSearch = { name: string; detail: string } & (
 const MOST_RECENT_SEARCHES = 6;
 
 interface Memory<Value> {
-  use(): Value;
+  /** Blank while it is not needed, so that a write does not redraw. */
+  use(isNeeded?: boolean): Value;
   read(): Value;
   write(value: Value): void;
 }
@@ -27,8 +28,8 @@ function accountMemory<Value>(name: string, blank: Value): Memory<Value> {
     if (previous.session && !session) store(nobodys);
   });
   return {
-    use: function useOwn() {
-      return useStored(own);
+    use: function useOwn(isNeeded = true) {
+      return useStored((stored) => (isNeeded ? own(stored) : blank));
     },
     read: () => own(useStored.getState()),
     write(value) {

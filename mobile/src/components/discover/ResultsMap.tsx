@@ -1,7 +1,7 @@
 import type { RouteSummary } from '@running-routes/core/contract';
 import { startOf } from '@running-routes/core/filters';
 import { decodePreview, type Bbox } from '@running-routes/core/geo';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useFullLine } from '../../hooks/discover';
 import { useText } from '../../i18n';
 import { colours, mapColours } from '../../theme';
@@ -45,7 +45,7 @@ function useLines(routes: readonly RouteSummary[], selectedId: string | undefine
 }
 
 /** The routes that were found, as lines with a pin at each start. */
-export function ResultsMap(props: Props): ReactElement {
+export const ResultsMap = memo(function ResultsMap(props: Props): ReactElement {
   const { state, routes, cover, sheetHeight, open, onSelect, onZoomIn, onViewChange } = props;
   const { frame, view, selectedId, position } = state;
   const text = useText().discover;
@@ -84,4 +84,4 @@ export function ResultsMap(props: Props): ReactElement {
       onViewChange={onViewChange}
     />
   );
-}
+});

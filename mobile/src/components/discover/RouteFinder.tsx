@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RouteSummary } from '@running-routes/core/contract';
-import type { FilterState } from '@running-routes/core/filters';
 import { bboxCentre, decodePreview, type Bbox } from '@running-routes/core/geo';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isLocked, useDraftMatches, useFoundRoutes } from '../../hooks/discover';
+import { isLocked, useFoundRoutes } from '../../hooks/discover';
 import { useFilters } from '../../stores/filters';
-import { FilterControl } from '../filters';
 import { extendedDown, frameAround, viewOf } from '../map/viewport';
 import { LockPanel } from './LockPanel';
 import { MapButtons } from './MapButtons';
@@ -14,6 +19,7 @@ import { ResultsHeader } from './ResultsHeader';
 import { ResultsList, type ResultsListHandle } from './ResultsList';
 import { ResultsMap } from './ResultsMap';
 import { ResultsSheet, type SheetStop } from './ResultsSheet';
+import { RouteFilterControl } from './RouteFilterControl';
 import { SearchLayer } from './SearchLayer';
 import { useDiscoverLayout } from './useDiscoverLayout';
 import { useExploration } from './useExploration';
@@ -27,13 +33,13 @@ export function RouteFinder(): ReactElement {
   const { state, move, isLocating, goToUser } = useExploration();
   const filters = useFilters('discover');
   const found = useFoundRoutes(state.area, filters);
-  const [draft, setDraft] = useState<FilterState | null>(null);
-  const matches = useDraftMatches(state.area, draft);
   const [stop, setStop] = useState<SheetStop>('half');
   const [isSearchOpen, setSearchOpen] = useState(false);
   const list = useRef<ResultsListHandle>(null);
 
   const routes = found.results?.routes ?? NO_ROUTES;
+  // The list answers first; a hundred lines and pins follow without holding it up.
+  const mappedRoutes = useDeferredValue(routes);
   const isFound = found.status === 'found';
   useEffect(() => {
     if (isFound) move({ type: 'found', routes });
@@ -47,28 +53,39 @@ export function RouteFinder(): ReactElement {
     },
     [move, navigation],
   );
-  const showOnMap = useCallback(
-    ({ id, preview }: RouteSummary) => {
-      move({ type: 'select', routeId: id, frame: frameAround(decodePreview(preview)) });
+  const select = useCallback(
+    (routeId: string, frame?: Bbox) => {
+      move({ type: 'select', routeId, frame });
       setStop('half');
-      list.current?.scrollToRoute(id);
+      list.current?.scrollToRoute(routeId);
     },
     [move],
   );
-  const showInList = (routeId: string): void => {
-    move({ type: 'select', routeId });
-    setStop('half');
-    list.current?.scrollToRoute(routeId);
-  };
-  const goTo = (frame: Bbox, placeName?: string): void => {
-    move({ type: 'search', bbox: viewOf(frame, open), frame, placeName });
-    setStop('half');
-  };
-  const zoomIn = (frame: Bbox): void => {
-    const hasUnlisted = found.results?.more || state.area.kind === 'world';
-    if (isFound && hasUnlisted) goTo(frame);
-    else move({ type: 'select', routeId: undefined, frame });
-  };
+  const showOnMap = useCallback(
+    ({ id, preview }: RouteSummary) => select(id, frameAround(decodePreview(preview))),
+    [select],
+  );
+  const goTo = useCallback(
+    (frame: Bbox, placeName?: string) => {
+      move({ type: 'search', bbox: viewOf(frame, open), frame, placeName });
+      setStop('half');
+    },
+    [move, open],
+  );
+  const hasUnlisted = useDeferredValue(
+    isFound && (found.results?.more || state.area.kind === 'world'),
+  );
+  const zoomIn = useCallback(
+    (frame: Bbox) => {
+      if (hasUnlisted) goTo(frame);
+      else move({ type: 'select', routeId: undefined, frame });
+    },
+    [hasUnlisted, goTo, move],
+  );
+  const noteView = useCallback(
+    (view: Bbox, byUser: boolean) => move({ type: 'mapMoved', view, byUser }),
+    [move],
+  );
   const sheetHeight = stop === 'low' ? heights.low : heights.half;
   const searchThisArea = (): void =>
     move({ type: 'search', bbox: extendedDown(state.view, open, heights.half - sheetHeight) });
@@ -83,22 +100,20 @@ export function RouteFinder(): ReactElement {
         onOpenChange={setSearchOpen}
         placeName={state.placeName}
         near={state.area.kind === 'world' ? undefined : bboxCentre(state.view)}
-        filterControl={
-          <FilterControl tab="discover" draft={draft} onDraftChange={setDraft} matches={matches} />
-        }
+        filterControl={<RouteFilterControl area={state.area} />}
         onPlace={(name, bbox) => goTo(bbox, name)}
         onRoute={(id) => openRoute({ id })}
       />
       <View style={styles.fill} {...covered}>
         <ResultsMap
           state={state}
-          routes={routes}
+          routes={mappedRoutes}
           cover={cover}
           sheetHeight={sheetHeight}
           open={open}
-          onSelect={showInList}
+          onSelect={select}
           onZoomIn={zoomIn}
-          onViewChange={(view, byUser) => move({ type: 'mapMoved', view, byUser })}
+          onViewChange={noteView}
         />
         <MapButtons
           cover={{ ...cover, bottom: sheetHeight }}
@@ -117,6 +132,7 @@ export function RouteFinder(): ReactElement {
           <ResultsList
             ref={list}
             found={found}
+            routes={routes}
             selectedId={state.selectedId}
             onOpen={openRoute}
             onShow={showOnMap}

@@ -1,5 +1,5 @@
 import { activeFilters, type FilterState } from '@running-routes/core/filters';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useText } from '../../i18n';
 import { setFilters, useFilters, type FilterTab } from '../../stores/filters';
 import { IconButton } from '../ui';
@@ -7,7 +7,7 @@ import { FilterSheet, type Matches } from './FilterSheet';
 
 interface Props {
   tab: FilterTab;
-  /** Null while the sheet is closed. The screen holds it, since only it can count the matches. */
+  /** Null while the sheet is closed. The caller holds it, since only it can count the matches. */
   draft: FilterState | null;
   onDraftChange: (draft: FilterState | null) => void;
   matches: Matches | undefined;
@@ -18,6 +18,7 @@ export function FilterControl({ tab, draft, onDraftChange, matches }: Props): Re
   const text = useText();
   const filters = useFilters(tab);
   const { length: active } = activeFilters(filters);
+  const close = useCallback(() => onDraftChange(null), [onDraftChange]);
   return (
     <>
       <IconButton
@@ -35,9 +36,9 @@ export function FilterControl({ tab, draft, onDraftChange, matches }: Props): Re
           onChange={onDraftChange}
           onApply={() => {
             setFilters(tab, draft);
-            onDraftChange(null);
+            close();
           }}
-          onClose={() => onDraftChange(null)}
+          onClose={close}
         />
       )}
     </>

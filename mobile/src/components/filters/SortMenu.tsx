@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useText } from '../../i18n';
 import { setFilters, useFilters, type FilterTab } from '../../stores/filters';
-import { colours, space } from '../../theme';
+import { BAR_FONT_SCALE, colours, space } from '../../theme';
 import { ChoiceDialog, Icon, Tappable, Text } from '../ui';
 import { sortingChoice } from './sortings';
 
@@ -19,7 +19,9 @@ export function SortMenu({ tab }: { tab: FilterTab }): ReactElement {
         onPress={() => setOpen(true)}
         style={styles.link}
       >
-        <Text colour={colours.link}>{current}</Text>
+        <Text colour={colours.link} maxFontSizeMultiplier={BAR_FONT_SCALE}>
+          {current}
+        </Text>
         <Icon name="chevron-down" size={16} colour={colours.link} />
       </Tappable>
       {open && <ChoiceDialog {...choice} onClose={() => setOpen(false)} />}

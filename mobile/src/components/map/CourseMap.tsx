@@ -1,5 +1,5 @@
 import { simplifyTo, type RoutePoint } from '@running-routes/core/geo';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFigures, useText } from '../../i18n';
@@ -54,8 +54,7 @@ function FullScreenMap({ map, points, onClose }: FullScreenProps): ReactElement 
   );
 }
 
-/** One route, filling its parent. It lies still in a scrolling page, and opens full screen. */
-export function CourseMap(props: Props): ReactElement | null {
+function Course(props: Props): ReactElement | null {
   const { points, kind, hiddenPoints, hiddenCircles } = props;
   const text = useText().map;
   const [isFullScreen, setFullScreen] = useState(false);
@@ -97,6 +96,13 @@ export function CourseMap(props: Props): ReactElement | null {
       )}
     </View>
   );
+}
+
+/** One route, filling its parent. It lies still in a scrolling page, and opens full screen. */
+export function CourseMap(props: Props): ReactElement | null {
+  // The page appears first, since thinning a long line and starting a map are slow.
+  const isPageShown = useDeferredValue(true, false);
+  return isPageShown ? <Course {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { metresToUnits, unitsToMetres } from '@running-routes/core/units';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFigures } from '../../i18n';
-import { colours, space } from '../../theme';
+import { colours, mapColours, radius, space } from '../../theme';
 import { Text } from '../ui';
 import { drawnCentre } from './viewport';
 
@@ -37,6 +37,14 @@ export function ScaleBar({ view, width, bottom }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', left: space.gutter, pointerEvents: 'none' },
+  // Its own ground, since a place's name may lie under it.
+  scale: {
+    position: 'absolute',
+    left: space.gutter,
+    padding: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: mapColours.land,
+    pointerEvents: 'none',
+  },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colours.mutedText },
 });

@@ -2,20 +2,19 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useMatchingRuns, type SourceChoice } from '../../hooks/runList';
+import { useListedRuns, type SourceChoice } from '../../hooks/runList';
 import { useRunLibrary, type Run } from '../../hooks/runs';
 import { refreshWorkouts } from '../../hooks/workoutSync';
 import { useText } from '../../i18n';
 import { useFilters } from '../../stores/filters';
 import { colours, space } from '../../theme';
 import { SortMenu } from '../filters';
-import { IconButton, Text } from '../ui';
+import { CardList, IconButton, Text } from '../ui';
 import { WorkoutAccessPanel } from '../workouts/WorkoutAccessPanel';
 import { WorkoutSyncNotice } from '../workouts/WorkoutSyncNotice';
 import { DamageNotice } from './DamageNotice';
 import { NoRunsPanel } from './NoRunsPanel';
 import { RunCard } from './RunCard';
-import { RunList } from './RunList';
 
 function renderCard({ item }: ListRenderItemInfo<Run>): ReactElement {
   return <RunCard run={item} />;
@@ -37,10 +36,10 @@ interface Props {
 export const MyRunsList = memo(function MyRunsList({ source, runs }: Props): ReactElement {
   const text = useText().runs;
   const filters = useFilters('runs');
-  const listed = useMatchingRuns(runs, filters);
+  const listed = useListedRuns(runs, filters);
   const { mutate: refresh, isPending } = useMutation({ mutationFn: refreshWorkouts });
   const list = useRef<FlashListRef<Run>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filters, source]);
+  useEffect(() => list.current?.scrollToTop(), [filters, source]);
 
   const header = (
     <View style={styles.header}>
@@ -55,7 +54,7 @@ export const MyRunsList = memo(function MyRunsList({ source, runs }: Props): Rea
           shape="bare"
           colour={colours.link}
           label={text.refresh}
-          disabled={isPending}
+          busy={isPending}
           onPress={() => refresh()}
           style={styles.refresh}
         />
@@ -64,9 +63,10 @@ export const MyRunsList = memo(function MyRunsList({ source, runs }: Props): Rea
     </View>
   );
   return (
-    <RunList
+    <CardList
       ref={list}
-      runs={listed}
+      testID="run-list"
+      items={listed}
       renderItem={renderCard}
       header={header}
       empty={<NoRunsPanel source={source} runs={runs} />}

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colours } from '../../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,10 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, colour = colours.text }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  colour = colours.text,
+}: Props): ReactElement {
   return <Ionicons name={name} size={size} color={colour} aria-hidden />;
-}
+});

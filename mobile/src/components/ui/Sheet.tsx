@@ -1,12 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../../i18n';
 import { colours, COLUMN_WIDTH, space } from '../../theme';
 import { IconButton } from './IconButton';
-import { SheetBackground, SheetHandle } from './SheetHandle';
+import { SheetFrame, SheetGrip } from './SheetFrame';
 import { Text } from './Text';
 
 interface Props {
@@ -25,37 +24,40 @@ interface Props {
 export function Sheet({ title, height, onClose, footer, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const text = useText();
+  const snapPoints = useMemo(() => [height + bottom], [height, bottom]);
+  const handle = (
+    <>
+      <SheetGrip />
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <IconButton icon="close" shape="bare" label={text.common.close} onPress={onClose} />
+      </View>
+    </>
+  );
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <Pressable onPress={onClose} aria-hidden tabIndex={-1} style={styles.backdrop} />
+      {/* Not a Pressable, which would take a browser's focus. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={styles.backdrop}
+      />
       <GestureHandlerRootView style={styles.column}>
-        <BottomSheet
-          snapPoints={[height + bottom]}
+        <SheetFrame
+          snapPoints={snapPoints}
           topInset={top + space.lg}
-          enableDynamicSizing={false}
           enablePanDownToClose
           keyboardBlurBehavior="restore"
           onClose={onClose}
-          handleComponent={SheetHandle}
-          backgroundComponent={SheetBackground}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
+          handle={handle}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" shape="bare" label={text.common.close} onPress={onClose} />
-          </View>
-          <BottomSheetScrollView
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
-          </BottomSheetScrollView>
+          </ScrollView>
           <View style={[styles.footer, { paddingBottom: bottom + space.gutter }]}>{footer}</View>
-        </BottomSheet>
+        </SheetFrame>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { scaledSize } from '../../device/fontScale';
 import { colours, maxFontScale, typography } from '../../theme';
@@ -19,7 +19,7 @@ function lookOf(variant: Variant, maxScale: number, color: string): TextStyle {
   return { ...type, fontSize, lineHeight: scaledSize(type.lineHeight, maxScale), color };
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   colour = colours.text,
   bold,
@@ -36,7 +36,7 @@ export function Text({
       style={[styles.text, look, bold && styles.bold, centred && styles.centred, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Lets a long label wrap inside a row instead of pushing its neighbours out.

@@ -11,18 +11,6 @@ import { phoneLocation } from '../../device/testing/expoLocation';
 import { beginSession, endSession } from '../../stores/session';
 import { colours } from '../../theme';
 
-// The library's own stand-in leaves out the handle, which holds the list's header.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  ...require('@gorhom/bottom-sheet/mock'),
-  __esModule: true,
-  default: ({ handleComponent: Handle, children }: any) => (
-    <>
-      <Handle />
-      {children}
-    </>
-  ),
-}));
-
 const EMPTY = 'No routes here yet — be the first to upload';
 const searches = () => backend.requestsTo('GET /routes').map(({ query }) => query);
 const card = (title: string) => screen.findByRole('button', { name: new RegExp(`^${title}`) });

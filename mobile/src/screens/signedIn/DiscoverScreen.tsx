@@ -3,6 +3,7 @@ import { canDiscover } from '@running-routes/core/contract';
 import { useState, type ReactElement } from 'react';
 import { LockPanel } from '../../components/discover/LockPanel';
 import { RouteFinder } from '../../components/discover/RouteFinder';
+import { PausedWhenCovered } from '../../components/ui';
 import { useAccount } from '../../hooks/account';
 
 export function DiscoverScreen(): ReactElement {
@@ -13,5 +14,10 @@ export function DiscoverScreen(): ReactElement {
   // until the tab is looked at.
   const isOpen = isUnlocked && (isFocused || wasOpen);
   if (isOpen !== wasOpen) setWasOpen(isOpen);
-  return isOpen ? <RouteFinder /> : <LockPanel />;
+  if (!isOpen) return <LockPanel />;
+  return (
+    <PausedWhenCovered>
+      <RouteFinder />
+    </PausedWhenCovered>
+  );
 }

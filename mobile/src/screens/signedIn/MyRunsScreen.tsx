@@ -1,13 +1,12 @@
-import type { FilterState } from '@running-routes/core/filters';
 import { useState, type ReactElement } from 'react';
 import { FailurePanel } from '../../components/FailurePanel';
-import { FilterChips, FilterControl } from '../../components/filters';
+import { FilterChips } from '../../components/filters';
 import { FileImportProgress } from '../../components/runs/FileImportProgress';
-import { FileImportSummary } from '../../components/runs/FileImportSummary';
 import { MyRunsList } from '../../components/runs/MyRunsList';
+import { RunFilterControl } from '../../components/runs/RunFilterControl';
 import { IconButton, Spinner, Switcher, TitleBar } from '../../components/ui';
 import { startFileImport, useIsImportingFiles } from '../../hooks/fileImport';
-import { useMatchingRuns, useRunsFrom, type SourceChoice } from '../../hooks/runList';
+import { useRunsFrom, type SourceChoice } from '../../hooks/runList';
 import { useRunLibrary } from '../../hooks/runs';
 import { useText } from '../../i18n';
 
@@ -20,10 +19,8 @@ const SOURCES = [
 export function MyRunsScreen(): ReactElement {
   const text = useText();
   const [source, setSource] = useState<SourceChoice>('all');
-  const [draft, setDraft] = useState<FilterState | null>(null);
   const library = useRunLibrary();
   const runs = useRunsFrom(library.data?.runs, source);
-  const matches = { count: useMatchingRuns(runs, draft).length, more: false };
   const isImportingFiles = useIsImportingFiles();
 
   const actions = (
@@ -31,10 +28,10 @@ export function MyRunsScreen(): ReactElement {
       <IconButton
         icon="add"
         label={text.fileImport.action}
-        disabled={isImportingFiles}
+        busy={isImportingFiles}
         onPress={startFileImport}
       />
-      <FilterControl tab="runs" draft={draft} onDraftChange={setDraft} matches={matches} />
+      <RunFilterControl runs={runs} />
     </>
   );
   return (
@@ -56,7 +53,6 @@ export function MyRunsScreen(): ReactElement {
       ) : (
         <Spinner />
       )}
-      {!draft && <FileImportSummary />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { Marker, type Map as LibreMap } from 'maplibre-gl';
-import { useEffect, useState, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Pin } from '../PinFace';
 import type { MapPin } from '../types';
 
@@ -10,18 +9,23 @@ interface Props {
   zIndex: number;
 }
 
-/** MapLibre keeps the element in place; React draws the pin into it. */
+/**
+ * MapLibre moves the inner element onto the map and keeps it in place; React only ever removes the
+ * outer one. A portal would add a hundred event listeners to each pin.
+ */
 export function BrowserPin({ map, pin, zIndex }: Props): ReactElement {
-  const [element] = useState(() => {
-    const holder = document.createElement('div');
-    holder.style.pointerEvents = 'none';
-    return holder;
-  });
+  const holder = useRef<HTMLDivElement>(null);
   const { lat, lng } = pin.position;
   useEffect(() => {
-    const marker = new Marker({ element }).setLngLat({ lat, lng }).addTo(map);
+    const marker = new Marker({ element: holder.current ?? undefined });
+    marker.setLngLat({ lat, lng }).addTo(map);
     return () => void marker.remove();
-  }, [map, element, lat, lng]);
-  useEffect(() => element.style.setProperty('z-index', String(zIndex)), [element, zIndex]);
-  return createPortal(<Pin pin={pin} />, element);
+  }, [map, lat, lng]);
+  return (
+    <div hidden>
+      <div ref={holder} style={{ zIndex, pointerEvents: 'none' }}>
+        <Pin pin={pin} />
+      </div>
+    </div>
+  );
 }

@@ -22,6 +22,17 @@ export function cameraFor(frame: Bbox, size: Size, cover: Cover): CameraOptions 
   return { center: drawnCentre(frame), zoom: Math.log2(360 / WORLD_POINTS / scale) };
 }
 
+/** MapLibre's own tracking would shrink and redraw the map whenever another screen covers it. */
+function followSize(map: LibreMap): void {
+  const observer = new ResizeObserver(() => {
+    const { clientWidth, clientHeight } = map.getContainer();
+    const canvas = map.getCanvas();
+    if (canvas.clientWidth !== clientWidth || canvas.clientHeight !== clientHeight) map.resize();
+  });
+  observer.observe(map.getContainer());
+  map.on('remove', () => observer.disconnect());
+}
+
 /** Throws where the browser has no WebGL. */
 export function createMap(container: HTMLElement, label: string, still: boolean): LibreMap {
   const map = new LibreMap({
@@ -29,10 +40,12 @@ export function createMap(container: HTMLElement, label: string, still: boolean)
     interactive: !still,
     locale: { 'Map.Title': label },
     attributionControl: !!config.mapStyleUrl && { compact: false },
+    trackResize: false,
     maxZoom: 18,
     dragRotate: false,
     touchPitch: false,
   });
+  followSize(map);
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.on('style.load', () => {

@@ -1,49 +1,54 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Run } from '../../hooks/runs';
 import { space } from '../../theme';
 import { ListCell } from './ListCell';
 import { PausedWhenCovered } from './PausedWhenCovered';
 
-interface Props extends Pick<FlashListProps<Run>, 'refreshControl' | 'renderItem'> {
-  runs: readonly Run[];
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  'testID' | 'refreshControl' | 'renderItem'
+> {
+  items: readonly Item[];
   header?: ReactElement;
-  /** Shown when there are no runs. */
+  /** Shown when there are no items. */
   empty: ReactElement;
   /** Keeps the last card clear of the home bar. */
   bottomInset?: number;
-  ref?: Ref<FlashListRef<Run>>;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
-// FlashList would hold the top card in place, and so put a new run out of sight above it.
+// FlashList would hold the top card in place, and so put a new one out of sight above it.
 const FOLLOW_THE_TOP = { disabled: true };
 
 /** In points. A browser's default is twice this, and each card beyond the screen slows a filter. */
 const DRAW_AHEAD = 250;
 
-function keyOf(run: Run): string {
-  return run.id;
-}
+/** FlashList lays out every item at each change, so it is given more only as the reader nears them. */
+const FIRST_ITEMS = 200;
+const SCREENS_BEFORE_THE_END = 5;
 
-function typeOf(run: Run): string {
-  return run.source;
+function keyOf({ id }: { id: string }): string {
+  return id;
 }
 
 function Gap(): ReactElement {
   return <View style={styles.gap} />;
 }
 
-/** Draws only the cards in view, however many runs there are. */
-export function RunList({ runs, header, empty, bottomInset = 0, ...rest }: Props): ReactElement {
+/** Draws only the cards in view, however many there are, and reuses them for other items. */
+export function CardList<Item extends { id: string }>(props: Props<Item>): ReactElement {
+  const { items, header, empty, bottomInset = 0, ...rest } = props;
+  const [most, setMost] = useState(FIRST_ITEMS);
+  const data = useMemo(() => items.slice(0, most), [items, most]);
   return (
     <PausedWhenCovered>
       <FlashList
         {...rest}
-        testID="run-list"
-        data={runs}
+        data={data}
+        onEndReached={items.length > most ? () => setMost(2 * most) : undefined}
+        onEndReachedThreshold={SCREENS_BEFORE_THE_END}
         keyExtractor={keyOf}
-        getItemType={typeOf}
         drawDistance={DRAW_AHEAD}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         CellRendererComponent={ListCell}

@@ -8,8 +8,8 @@ function Gate({ isOpen, children }: { isOpen: boolean; children: ReactNode }): R
 }
 
 /**
- * A browser gives a covered screen no size. FlashList would measure every card as 0 high, draw ever
- * more of them and lose its place, so it is suspended until its screen is back.
+ * A browser gives a covered screen no size. A list would measure every card as 0 high and lose its
+ * place, and a sheet would sink, so they are suspended until their screen is back.
  */
 export function PausedWhenCovered({ children }: { children: ReactNode }): ReactNode {
   return (

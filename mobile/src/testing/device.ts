@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import axios from 'axios';
 import { createFakeBackend, type FakeBackend } from '../api/fake';
 import { runStorage } from '../device/runStorage';
@@ -18,7 +18,7 @@ const { queryClient } = require('../hooks/queryClient');
 
 /** Forgets all that the app held in memory, and keeps what it stored. */
 export async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   resetStores();
   queryClient.clear();
@@ -28,6 +28,9 @@ export async function closeApp() {
 }
 
 beforeEach(() => {
+  // The app syncs, uploads and lays out its lists on real timers, between a test's steps. Tests wait
+  // for what they see, so React is told not to expect every update inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   backend = createFakeBackend();
   onlineManager.setOnline(true);
 });

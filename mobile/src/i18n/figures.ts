@@ -16,7 +16,7 @@ export interface Figures {
   bareDistance(metres: number): string;
   /** "5.24 km" */
   distance(metres: number, decimals?: number): string;
-  /** "48 m" or "157 ft" */
+  /** "48 m" or "157 ft", kept on one line. */
   height(metres: number): string;
   /** "27:41" or "1:08:15" */
   duration(seconds: number): string;
@@ -53,7 +53,7 @@ export function figuresFor(language: Language, units: Units): Figures {
       `${number(metresToUnits(metres, units), decimals)} ${units}`,
     height: (metres) => {
       const { value, unit } = heightInUnits(metres, units);
-      return `${number(value)} ${unit}`;
+      return `${number(value)}\u00a0${unit}`;
     },
     duration: (seconds) => clock(seconds, true),
     pace: (run) => {

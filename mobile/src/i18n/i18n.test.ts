@@ -27,7 +27,7 @@ test('figures follow the language and the units', () => {
   const run = { distanceM: 5240, durationSec: 1661 };
   expect([english.distance(5240), german.distance(5240)]).toEqual(['5.24 km', '3,26 mi']);
   expect([english.pace(run), german.pace(run)]).toEqual(['5:17 /km', '8:30 /mi']);
-  expect([english.height(48), german.height(400)]).toEqual(['48 m', '1.312 ft']);
+  expect([english.height(48), german.height(400)]).toEqual(['48\u00a0m', '1.312\u00a0ft']);
   expect(german.date(new Date(2020, 2, 1), 'long')).toBe('Sonntag, 1. März 2020');
   expect(english.pace({ distanceM: 5240, durationSec: null })).toBeNull();
 });

@@ -7,7 +7,7 @@ import { confirm, showToast } from '../ui';
 import { SettingsGroup, SettingsRow } from './SettingsRow';
 
 export function RouteRows(): ReactElement {
-  const { settings } = useText();
+  const { settings, runs } = useText();
   const { uploadCount } = useAccount();
   const navigation = useNavigation();
   const unblocking = useUnblocking();
@@ -30,7 +30,7 @@ export function RouteRows(): ReactElement {
       <SettingsRow
         icon="eye-off"
         tile="green"
-        title={settings.hiddenRuns}
+        title={runs.hiddenRuns}
         subtitle={settings.hiddenRunsHint}
         onPress={() => navigation.navigate('HiddenRuns')}
       />

@@ -38,7 +38,7 @@ export function RoutePage({ route, onRate }: Props): ReactElement {
   const text = useText();
   const figures = useFigures();
   const isOwn = useAccount().id === route.ownerId;
-  const author = isOwn ? text.sharedRoute.byYou : text.sharedRoute.by(route.ownerDisplayName);
+  const author = isOwn ? text.sharedRoute.byYou : text.runs.by(route.ownerDisplayName);
   const subtitle = [route.placeName, route.isLoop && text.common.loop, author].filter(Boolean);
   return (
     <DetailPage

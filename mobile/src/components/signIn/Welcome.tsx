@@ -11,16 +11,16 @@ const PITCH = [
   ['discover', 'compass-outline'],
 ] as const;
 
-/** What the app is, for someone who has just installed it. */
-export function Welcome({ withPitch }: { withPitch: boolean }): ReactElement {
+/** What the app is. `compact` is its name alone, which keeps a field above the keyboard. */
+export function Welcome({ compact }: { compact: boolean }): ReactElement {
   const text = useText();
   return (
     <View style={styles.welcome}>
-      <Image source={logo} style={styles.logo} alt="" aria-hidden />
+      {!compact && <Image source={logo} style={styles.logo} alt="" aria-hidden />}
       <Text role="heading" variant="title" centred>
         {text.common.appName}
       </Text>
-      {withPitch &&
+      {!compact &&
         PITCH.map(([point, icon]) => (
           <Point key={point} icon={icon}>
             {text.signIn.pitch[point]}

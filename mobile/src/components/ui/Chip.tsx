@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../../theme';
+import type { ChoiceProps } from './choices';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -24,24 +25,6 @@ export function Chip(props: ChipProps): ReactElement {
       </View>
     </Tappable>
   );
-}
-
-export interface Choice<Value> {
-  value: Value;
-  label: string;
-}
-
-/** One choice for each key of a catalogue's labels, in their order. */
-export function choicesFrom<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
-}
-
-export interface ChoiceProps<Value> {
-  /** Names the group for screen readers. */
-  label: string;
-  choices: readonly Choice<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
 }
 
 /** Chips of which one is chosen. */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n';
 import { colours, space } from '../../theme';
 import { Button } from './Button';
-import type { ChoiceProps } from './Chip';
+import type { ChoiceProps } from './choices';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';

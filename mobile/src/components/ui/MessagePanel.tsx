@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface MessagePanelProps {
+interface Props {
   icon: IconName;
   iconColour?: string;
   title: string;
@@ -16,7 +16,7 @@ export interface MessagePanelProps {
 }
 
 /** Stands in for content that is empty, locked or failed, and says what to do next. */
-export function MessagePanel(props: MessagePanelProps): ReactElement {
+export function MessagePanel(props: Props): ReactElement {
   const { icon, iconColour = colours.link, title, message, actions = [], compact } = props;
   return (
     <View style={[styles.panel, !compact && styles.filling]}>

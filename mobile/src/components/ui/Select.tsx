@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { scaledSize } from '../../device/fontScale';
 import { colours, CONTROL_HEIGHT, maxFontScale, radius, space, typography } from '../../theme';
-import type { ChoiceProps } from './Chip';
+import type { ChoiceProps } from './choices';
 
 /** The platform's own picker: a short wheel on iOS, a drop-down elsewhere. */
 export function Select<Value extends string>(props: ChoiceProps<Value>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BAR_FONT_SCALE, colours, radius, space } from '../../theme';
-import type { Choice, ChoiceProps } from './Chip';
+import type { Choice, ChoiceProps } from './choices';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -6,7 +6,7 @@ import { ButtonPair } from './ButtonPair';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   /** The label of the button that goes ahead. */

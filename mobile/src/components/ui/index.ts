@@ -6,6 +6,7 @@ export * from './Card';
 export * from './CardList';
 export * from './Chip';
 export * from './ChoiceDialog';
+export * from './choices';
 export * from './confirm';
 export * from './DetailPage';
 export * from './Dialog';

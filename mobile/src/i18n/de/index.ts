@@ -2,32 +2,34 @@ import type { Catalogue } from '../en';
 import { common } from './common';
 import { discover } from './discover';
 import { errors, errorsInMiles } from './errors';
-import { ratings, reports, sharedRoute } from './sharedRoute';
+import { fileImport } from './fileImport';
 import { filters } from './filters';
 import { map } from './map';
-import { fileImport } from './fileImport';
+import { pro } from './pro';
+import { ratings } from './ratings';
+import { reports } from './reports';
 import { runs } from './runs';
 import { settings } from './settings';
+import { sharedRoute } from './sharedRoute';
 import { signIn } from './signIn';
 import { uploads } from './uploads';
 import { workouts } from './workouts';
-import { pro } from './pro';
 
 export const de: Catalogue = {
   common,
   discover,
   errors,
   errorsInMiles,
-  sharedRoute,
-  ratings,
-  reports,
+  fileImport,
   filters,
   map,
-  fileImport,
+  pro,
+  ratings,
+  reports,
   runs,
   settings,
+  sharedRoute,
   signIn,
   uploads,
   workouts,
-  pro,
 };

@@ -20,7 +20,6 @@ export const settings: Catalogue['settings'] = {
   unitNames: { km: 'Kilometer', mi: 'Meilen' },
   myUploads: 'Meine Uploads',
   uploadCount: (count) => counted(count, 'geteilte Route', 'geteilte Routen'),
-  hiddenRuns: 'Ausgeblendete Läufe',
   hiddenRunsHint: 'Wieder in „Meine Läufe“ zeigen',
   blockedAuthors: 'Blockierte Personen',
   blockedAuthorsHint: 'Ihre Routen wieder zeigen',

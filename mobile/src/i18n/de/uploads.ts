@@ -37,7 +37,6 @@ export const uploads: Catalogue['uploads'] = {
   underReview: 'In „Entdecken“ verborgen, bis die Meldungen dazu geprüft sind',
   noneTitle: 'Noch nichts hochgeladen',
   noneMessage: 'Öffne einen deiner Läufe und tippe auf „Hochladen“, um seine Route zu teilen.',
-  chooseRun: 'Lauf hochladen',
   deleteRoute: (title) => `${title} löschen`,
   deleteTitle: 'Diese Route löschen?',
   deleteMessage:

@@ -19,7 +19,6 @@ export const settings = {
   unitNames: { km: 'Kilometres', mi: 'Miles' },
   myUploads: 'My uploads',
   uploadCount: (count: number): string => counted(count, 'shared route', 'shared routes'),
-  hiddenRuns: 'Hidden runs',
   hiddenRunsHint: 'Bring them back to My Runs',
   blockedAuthors: 'Blocked authors',
   blockedAuthorsHint: 'Show their routes again',

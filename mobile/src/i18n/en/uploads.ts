@@ -36,7 +36,6 @@ export const uploads = {
   underReview: 'Hidden from Discover until reports about it have been reviewed',
   noneTitle: 'No uploads yet',
   noneMessage: 'Open one of your runs and tap Upload to share its route.',
-  chooseRun: 'Upload a run',
   deleteRoute: (title: string): string => `Delete ${title}`,
   deleteTitle: 'Delete this upload?',
   deleteMessage: 'It leaves Discover, with its ratings. Your run stays on this device.',

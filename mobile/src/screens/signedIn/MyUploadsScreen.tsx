@@ -28,7 +28,7 @@ export function MyUploadsScreen({ navigation }: ScreenProps<'MyUploads'>): React
         icon="cloud-upload-outline"
         title={words.noneTitle}
         message={words.noneMessage}
-        actions={[{ label: words.chooseRun, onPress: showRuns }]}
+        actions={[{ label: text.discover.uploadRun, onPress: showRuns }]}
       />
     );
   }

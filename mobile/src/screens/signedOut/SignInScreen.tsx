@@ -29,7 +29,7 @@ export function SignInScreen(): ReactElement {
               onChange={(locale) => preferenceChange.mutate({ locale })}
             />
           </View>
-          <Welcome withPitch={!codeSent} />
+          <Welcome compact={codeSent} />
           <View style={styles.form}>
             {codeSent ? (
               <CodeForm email={email} onChangeAddress={() => setStep({ email, codeSent: false })} />

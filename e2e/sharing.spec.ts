@@ -89,7 +89,8 @@ test('acceptance 5: an upload unlocks Discover, and appears at its start', async
   await openForm(page, '5.24 km');
   await discoverAt(page, await upload(page, 'River loop'));
 
-  await expect(routeCards(page, 'River loop')).toContainText('0.0 km away');
+  // The server is told the position only to within 70 m.
+  await expect(routeCards(page, 'River loop')).toContainText(/0\.[01]\skm away/);
   const pin = button(page, 'Start of River loop');
   const runner = page.getByRole('img', { name: 'Your location' });
   await expect(pin).toBeInViewport();
@@ -103,6 +104,16 @@ test('acceptance 6: a 0.3 km run is refused', async ({ page }) => {
   await submit(page, 'Round the block');
   await expect(page.getByText('Route must be at least 0.5 km')).toBeVisible();
   expect(requests.filter(isUpload)).toEqual([]);
+});
+
+test('a reload asks before it drops what was typed', async ({ page }) => {
+  await openMyRuns(page);
+  await openForm(page, '5.24 km');
+  await page.getByLabel('Title').fill('River loop');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(page.getByLabel('Title')).toHaveValue('River loop');
 });
 
 test('acceptance 12: an offline upload is queued, survives a reload, and goes on reconnect', async ({
@@ -158,8 +169,9 @@ test('no request of the form holds a hidden point or a time', async ({ page, ser
   const queries = urls
     .filter(({ search }) => search)
     .map(({ searchParams }) => Object.fromEntries(searchParams));
+  const rough = (degrees: number) => String(Math.round(degrees * 200) / 200);
   expect(queries.filter(({ bbox }) => !bbox)).toEqual([
-    { lat: String(start.lat), lng: String(start.lng), lang: 'en' },
+    { lat: rough(start.lat), lng: rough(start.lng), lang: 'en' },
   ]);
   // The map asks for place names by a box on a grid of 1/16 degree, which is kilometres wide.
   for (const { bbox, ...rest } of queries.filter(({ bbox }) => bbox)) {

@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { createRequire } from 'node:module';
 import { ALTONA, expect, test } from './fixtures';
 import { newAddress, openTab } from './steps/account';
@@ -19,7 +19,7 @@ const german = new Set(stringsOf(de));
 const onlyEnglish = new Set(stringsOf(en).filter((text) => !german.has(text)));
 
 test.use({
-  // A server of its own, since the walk uploads a route where other tests count them.
+  // Not the usual server, since the walk uploads a route where other tests count them.
   serverSettings: { SAMPLE_ROUTES: 'on' },
   locale: 'de-DE',
   viewport: { width: 320, height: 640 },
@@ -27,9 +27,8 @@ test.use({
   permissions: ['geolocation'],
 });
 
-test('every screen is German, accessible and unclipped on a small phone, in miles', async ({
-  page,
-}) => {
+/** Opens every screen in miles, and calls `inspect` on each once it has stopped moving. */
+async function walk(page: Page, inspect: (screen: string) => Promise<void>): Promise<void> {
   test.slow();
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   const press = (name: string | RegExp) => button(name).click();
@@ -38,12 +37,8 @@ test('every screen is German, accessible and unclipped on a small phone, in mile
 
   const check = (screen: string, landmark: Locator) =>
     test.step(screen, async () => {
-      // A trial click waits until the screen has stopped moving.
       await landmark.click({ trial: true });
-      expect.soft(await seriousIssues(page), `${screen}: access`).toEqual([]);
-      const english = (await shownTexts(page)).filter((shown) => onlyEnglish.has(shown.trim()));
-      expect.soft(english, `${screen}: English`).toEqual([]);
-      expect.soft(await clippedTexts(page), `${screen}: clipped`).toEqual([]);
+      await inspect(screen);
     });
 
   await page.goto('/');
@@ -65,6 +60,7 @@ test('every screen is German, accessible and unclipped on a small phone, in mile
   await check('My Runs', runCards(page, /\d,\d\d\smi/).first());
   await press(de.filters.open(0));
   await check('Filter Sheet of My Runs', text(de.filters.presets.mi.short));
+  await expect(button(de.common.close)).toBeInViewport();
   await press(de.common.close);
   await runCards(page).first().click();
   await check('Run Detail', text(de.runs.duration));
@@ -72,7 +68,7 @@ test('every screen is German, accessible and unclipped on a small phone, in mile
   await check('Upload form', text(de.uploads.hideEnds));
   await page.getByLabel(de.uploads.title, { exact: true }).fill('Feierabendrunde an der Elbe');
   await press(de.uploads.upload);
-  await expect(button(de.uploads.view)).toBeVisible();
+  await check('Run Detail, uploaded', button(de.uploads.view));
   await press(de.common.back);
 
   await openTab(page, de.common.tabs.Discover);
@@ -95,12 +91,33 @@ test('every screen is German, accessible and unclipped on a small phone, in mile
 
   await page.goto('/settings');
   await check('Settings', text(de.settings.groups.account));
+  await expect(text('Lauffan')).toBeVisible();
   await openRow(de.settings.myUploads);
   await check('My uploads', text('Feierabendrunde'));
   await press(de.common.back);
-  await openRow(de.settings.hiddenRuns);
+  await openRow(de.runs.hiddenRuns);
   await check('Hidden runs', text(de.runs.noHiddenRuns));
   await press(de.common.back);
   await openRow(de.settings.pro);
   await check('Pro', text(de.pro.offer));
+  await expect(button(de.pro.buy)).toBeInViewport({ ratio: 1 });
+}
+
+test('every screen is German, accessible and unclipped on a small phone', async ({ page }) => {
+  await walk(page, async (screen) => {
+    expect.soft(await seriousIssues(page), `${screen}: access`).toEqual([]);
+    const english = (await shownTexts(page)).filter((shown) => onlyEnglish.has(shown.trim()));
+    expect.soft(english, `${screen}: English`).toEqual([]);
+    expect.soft(await clippedTexts(page), `${screen}: clipped`).toEqual([]);
+  });
+});
+
+test('every screen is unclipped there with text twice as large', async ({ page, context }) => {
+  const browser = await context.newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await walk(page, async (screen) => {
+    expect.soft(await clippedTexts(page), `${screen}: clipped`).toEqual([]);
+  });
+  await expect(page.getByText(de.pro.buy, { exact: true })).toHaveCSS('font-size', '32px');
 });

@@ -20,7 +20,7 @@ export function shownTexts(page: Page): Promise<string[]> {
     );
 }
 
-/** Texts that overflow their own box, or pass a side of the screen where nothing scrolls. */
+/** Texts that overflow their box, split a word, or pass a side of the screen where nothing scrolls. */
 export function clippedTexts(page: Page): Promise<string[]> {
   return page
     .locator('[dir="auto"]:visible:not([aria-hidden="true"], [aria-hidden="true"] *)')
@@ -28,13 +28,22 @@ export function clippedTexts(page: Page): Promise<string[]> {
       const scrollsSideways = (element: Element | null): boolean =>
         element !== null &&
         (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      const splitsWord = (node: Node): boolean =>
+        node instanceof Text &&
+        [...node.data.matchAll(/(?<!\S)\p{L}+(?=[.,]?(\s|$))/gu)].some(({ index, 0: word }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
+        });
       const isClipped = (text: Element): boolean => {
         const { left, right } = text.getBoundingClientRect();
         const losesLines =
           getComputedStyle(text).overflowY !== 'visible' &&
           text.scrollHeight > text.clientHeight + 2;
         const leavesScreen = (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
-        return text.scrollWidth > text.clientWidth + 1 || losesLines || leavesScreen;
+        const isTooWide = text.scrollWidth > text.clientWidth + 1;
+        return isTooWide || losesLines || leavesScreen || [...text.childNodes].some(splitsWord);
       };
       return texts.filter(isClipped).flatMap(({ textContent }) => textContent || []);
     });

@@ -29,11 +29,17 @@
       button:focus-visible {
         box-shadow: inset 0 0 0 4px Canvas;
       }
-      /* A switch's own input is invisible. */
-      :has(> [role='switch']:focus-visible) {
-        outline: 2px solid CanvasText;
-        outline-offset: 2px;
+      /* For controls with no shape of their own. */
+      :where(button:focus-visible, [role='radio']:focus-visible, [role='switch']) {
         border-radius: 16px;
+      }
+      [role='switch']:focus-visible {
+        outline-offset: 2px;
+      }
+      /* Bars cover the top and bottom of a map's ring. */
+      canvas:focus-visible {
+        outline-width: 5px;
+        outline-offset: -5px;
       }
     </style>
   </head>

@@ -24,5 +24,6 @@ export function ButtonPair({ secondary, primary }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
-  half: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: space.md / 2 },
+  // Just under half, so that rounding never stacks them.
+  half: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: space.md / 2 },
 });

@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.sm,
+    rowGap: space.sm,
+    columnGap: space.gutter,
     marginTop: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: space.md,

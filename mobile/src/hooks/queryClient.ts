@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 import { showToast } from '../components/ui';
 import { failureMessage } from '../i18n';
 import { useSession } from '../stores/session';
@@ -13,6 +13,9 @@ declare module '@tanstack/react-query' {
 export function showFailure(error: unknown): void {
   showToast({ tone: 'error', message: failureMessage(error) });
 }
+
+// By default a change reaches the screen after a timer, and so a tapped star misses a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 // TanStack would hold calls back while offline, and retry them, behind a spinner. We want the
 // failure at once, so that the screen can say what is wrong.

@@ -1,16 +1,17 @@
 import { LANGUAGES, type Language, type User } from '@running-routes/core/contract';
 import { getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 import { usePreferences } from '../stores/preferences';
 import { de } from './de';
 import { en, type Catalogue } from './en';
 
 export const CATALOGUES: Record<Language, Catalogue> = { en, de };
 
+/** Asking the system is slow. Its language is changed elsewhere, so it holds until the user leaves. */
 let systemLanguage: Language | undefined;
+AppState.addEventListener('change', () => (systemLanguage = undefined));
 
-/** Asking the system is slow and every component wants to know, so one answer serves a whole render. */
 function readSystemLanguage(): Language {
-  void Promise.resolve().then(() => (systemLanguage = undefined));
   const preferred = getLocales().map(({ languageCode }) => languageCode);
   return preferred.find((code): code is Language => LANGUAGES.some((l) => l === code)) ?? 'en';
 }

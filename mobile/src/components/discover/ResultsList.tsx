@@ -1,5 +1,6 @@
 import type { RouteSummary } from '@running-routes/core/contract';
 import type { FlashListRef } from '@shopify/flash-list';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FoundRoutes } from '../../hooks/discover';
@@ -10,7 +11,7 @@ import { NoRoutesPanel, ResultsNotice } from './ResultsStatus';
 import { RouteCard } from './RouteCard';
 
 interface RouteActions {
-  onOpen: (route: RouteSummary) => void;
+  onOpen: (routeId: string) => void;
   onShow: (route: RouteSummary) => void;
 }
 
@@ -18,6 +19,11 @@ interface RowProps extends RouteActions {
   route: RouteSummary;
   selected: boolean;
   isFromUser: boolean;
+}
+
+/** Each answer brings new objects, also for the routes that are on screen already. */
+function isSameRow(before: RowProps, after: RowProps): boolean {
+  return replaceEqualDeep(before, after) === before;
 }
 
 const Row = memo(function Row({ route, selected, isFromUser, onOpen, onShow }: RowProps) {
@@ -28,11 +34,11 @@ const Row = memo(function Row({ route, selected, isFromUser, onOpen, onShow }: R
       route={route}
       selected={selected}
       awayM={isFromUser ? route.awayM : null}
-      onPress={() => onOpen(route)}
+      onPress={() => onOpen(route.id)}
       action={<IconButton icon={icon} shape="bare" label={label} onPress={() => onShow(route)} />}
     />
   );
-});
+}, isSameRow);
 
 export interface ResultsListHandle {
   scrollToRoute(routeId: string): void;

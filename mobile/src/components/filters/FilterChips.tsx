@@ -6,7 +6,7 @@ import {
   type FilterState,
 } from '@running-routes/core/filters';
 import type { Units } from '@running-routes/core/units';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFigures, useText, type Catalogue } from '../../i18n';
 import { setFilters, useFilters, type FilterTab } from '../../stores/filters';
@@ -43,12 +43,14 @@ export function FilterChips({ tab }: { tab: FilterTab }): ReactElement | null {
   const filters = useFilters(tab);
   const active = activeFilters(filters);
   const shortcuts = tab === 'discover' ? discoverShortcuts(text, figures.units) : [];
+  const row = useRef<ScrollView>(null);
+  // Back to the left, where a newly active filter has gone.
+  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [active.length]);
   if (active.length + shortcuts.length === 0) return null;
 
   return (
     <ScrollView
-      // Starts from the left again, where a newly active filter has gone.
-      key={active.length}
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.row}

@@ -1,5 +1,5 @@
 import { simplifyTo, type RoutePoint } from '@running-routes/core/geo';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFigures, useText } from '../../i18n';
@@ -99,11 +99,11 @@ function Course(props: Props): ReactElement | null {
 }
 
 /** One route, filling its parent. It lies still in a scrolling page, and opens full screen. */
-export function CourseMap(props: Props): ReactElement | null {
+export const CourseMap = memo(function CourseMap(props: Props): ReactElement | null {
   // The page appears first, since thinning a long line and starting a map are slow.
   const isPageShown = useDeferredValue(true, false);
   return isPageShown ? <Course {...props} /> : null;
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import type { RoutePoint } from '@running-routes/core/geo';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useFigures, useText } from '../../i18n';
@@ -14,7 +14,8 @@ interface Props {
 }
 
 /** Nothing for a route that has neither altitudes nor a stated ascent. */
-export function ElevationPanel({ points, kind, elevationGainM }: Props): ReactElement | null {
+export const ElevationPanel = memo(function ElevationPanel(props: Props): ReactElement | null {
+  const { points, kind, elevationGainM } = props;
   const text = useText().runs;
   const { height } = useFigures();
   const chart = useMemo(() => elevationChart(points), [points]);
@@ -57,7 +58,7 @@ export function ElevationPanel({ points, kind, elevationGainM }: Props): ReactEl
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: space.sm },

@@ -30,6 +30,8 @@ export function ResultsSheet(props: Props): ReactElement {
   const highestTop = heights.screen - heights.full;
   // The content is always as tall as at the highest stop; this keeps the list's end on screen.
   const onScreen = useAnimatedStyle(() => ({ paddingBottom: Math.max(0, top.get() - highestTop) }));
+  // Until the library has measured itself it sets no height, and the list would draw every card.
+  const bounded = { maxHeight: heights.full };
 
   const handle = (
     <View style={styles.handle}>
@@ -52,7 +54,7 @@ export function ResultsSheet(props: Props): ReactElement {
       animateOnMount={false}
       handle={handle}
     >
-      <Animated.View style={[styles.content, onScreen]}>{children}</Animated.View>
+      <Animated.View style={[styles.content, bounded, onScreen]}>{children}</Animated.View>
     </SheetFrame>
   );
 }

@@ -10,3 +10,5 @@ export function fontScale(): number {
 export function scaledSize(points: number, maxScale: number): number {
   return points * Math.min(scale, maxScale);
 }
+
+export const scaledLineHeight = scaledSize;

@@ -38,26 +38,29 @@ export function Sheet({ title, height, onClose, footer, children }: Props): Reac
   );
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      {/* Not a Pressable, which would take a browser's focus. */}
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={styles.backdrop}
-      />
-      <GestureHandlerRootView style={styles.column}>
-        <SheetFrame
-          snapPoints={snapPoints}
-          topInset={top + space.lg}
-          enablePanDownToClose
-          keyboardBlurBehavior="restore"
-          onClose={onClose}
-          handle={handle}
-        >
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
-          <View style={[styles.footer, { paddingBottom: bottom + space.gutter }]}>{footer}</View>
-        </SheetFrame>
+      <GestureHandlerRootView>
+        {/* Not a Pressable, which would take a browser's focus. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.backdrop}
+        />
+        {/* A plain View, since on Android no other lets touches through to the backdrop. */}
+        <View style={styles.column}>
+          <SheetFrame
+            snapPoints={snapPoints}
+            topInset={top + space.lg}
+            enablePanDownToClose
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            handle={handle}
+          >
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+            <View style={[styles.footer, { paddingBottom: bottom + space.gutter }]}>{footer}</View>
+          </SheetFrame>
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );

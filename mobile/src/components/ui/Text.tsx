@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { scaledSize } from '../../device/fontScale';
+import { scaledLineHeight, scaledSize } from '../../device/fontScale';
 import { colours, maxFontScale, typography } from '../../theme';
 
 type Variant = keyof typeof typography;
@@ -16,7 +16,7 @@ interface Props extends TextProps {
 function lookOf(variant: Variant, maxScale: number, color: string): TextStyle {
   const type = typography[variant];
   const fontSize = scaledSize(type.fontSize, maxScale);
-  return { ...type, fontSize, lineHeight: scaledSize(type.lineHeight, maxScale), color };
+  return { ...type, fontSize, lineHeight: scaledLineHeight(type.lineHeight, maxScale), color };
 }
 
 export const Text = memo(function Text({

@@ -55,6 +55,17 @@ test('a copy with times completes one without, under the first hash', async () =
   expect((await runStorage.readPoints(run!.id))[0]!.t).toBe(START_TIME);
 });
 
+test('a file without times, imported again, leaves the line that the watch brought', async () => {
+  const untimed = finished(
+    line.map(({ lat, lng }) => ({ lat, lng })),
+    { startedAt: START_TIME },
+  );
+  for (const run of [untimed, fromWatch, untimed]) await addRun(run);
+  const runs = await storedRuns();
+  expect(runs).toHaveLength(1);
+  expect(await runStorage.readPoints(runs[0]!.id)).toEqual(fromWatch.points);
+});
+
 test.each([
   ['entry', "UPDATE runs SET json = '{'"],
   ['points', "UPDATE points SET packed = x'0102'"],

@@ -90,6 +90,7 @@ async function hasDamagedPoints(run: Run): Promise<boolean> {
 async function absorb(stored: RecordedRun, { facts, points }: ImportedRun): Promise<void> {
   const bringsTimes = stored.durationSec === null && facts.durationSec !== null;
   const isNewRoute =
+    facts.healthWorkoutId !== null &&
     stored.workoutHash === facts.workoutHash &&
     (stored.pointCount !== facts.pointCount || stored.preview !== facts.preview);
   if (bringsTimes || isNewRoute || (await hasDamagedPoints(stored))) {

@@ -61,7 +61,7 @@ export function ResultsList(props: Props): ReactElement {
       const index = routes.findIndex(({ id }) => id === routeId);
       if (index >= 0) void list.current?.scrollToIndex({ index, animated: true });
     },
-    scrollToTop: () => list.current?.scrollToTop(),
+    scrollToTop: () => list.current?.scrollToTop({ animated: false }),
   }));
   return (
     <CardList

@@ -39,7 +39,7 @@ export const MyRunsList = memo(function MyRunsList({ source, runs }: Props): Rea
   const listed = useListedRuns(runs, filters);
   const { mutate: refresh, isPending } = useMutation({ mutationFn: refreshWorkouts });
   const list = useRef<FlashListRef<Run>>(null);
-  useEffect(() => list.current?.scrollToTop(), [filters, source]);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [filters, source]);
 
   const header = (
     <View style={styles.header}>

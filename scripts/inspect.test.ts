@@ -2,14 +2,15 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { gpxOf } from '@running-routes/core/files/testing';
+import { fitFile, gpxOf } from '@running-routes/core/files/testing';
 import { straightRun } from '@running-routes/core/runs/testing';
+import { gzipSync, strToU8, zipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
 
 const folder = mkdtempSync(join(tmpdir(), 'inspect-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-function file(name: string, content: string): string {
+function file(name: string, content: string | Uint8Array): string {
   writeFileSync(join(folder, name), content);
   return join(folder, name);
 }
@@ -62,6 +63,28 @@ test('--share adds the upload or why there is none; an unreadable file exits 1 a
     { upload: { isLoop: false, workoutHash: expect.stringMatching(/^[0-9a-f]{64}$/) } },
     { uploadError: expect.stringContaining('at least 0.5 km') },
   ]);
+});
+
+test('files whose sizes and counts are corrupted are answered within 300 MB', () => {
+  const points = straightRun(100);
+  const gpx = strToU8(gpxOf(points));
+  const sound = [fitFile([{ sport: 'running', points }]), gzipSync(gpx), zipSync({ 'a.gpx': gpx })];
+  // Each format states them in its first or last bytes.
+  const files = sound.flatMap((bytes, format) =>
+    Array.from({ length: 160 }, (_, step) => {
+      const at = step < 80 ? step : bytes.length - 164 + step;
+      const corrupt = bytes.with(at + 3, 0x7f).fill(0xff, at, at + 3);
+      return file(`corrupt-${format}-${step}`, corrupt);
+    }),
+  );
+  const tellPeak = 'process.on("exit", () => console.error(process.resourceUsage().maxRSS))';
+  const node = ['--import=tsx', `--import=data:text/javascript,${tellPeak}`];
+  const { status, stdout, stderr } = spawnSync('node', [...node, 'scripts/inspect.ts', ...files], {
+    encoding: 'utf8',
+  });
+  expect(status).toBe(1);
+  expect(stdout.trim().split('\n')).toHaveLength(files.length);
+  expect(Number(stderr) / 1024).toBeLessThan(300);
 });
 
 test('explains its use when no file is named', () => {

@@ -7,7 +7,7 @@ import { discAround, planeDistance, toPlane, type PlanePoint } from './plane';
 import { sortAll, walk, type Candidates } from './queries';
 
 /** A few more than are listed, because the flat map's order is not quite the globe's. */
-const FETCHED = MAX_RESULTS + 4;
+export const FETCHED = MAX_RESULTS + 4;
 /** Covers rounding, which differs between here and the database. */
 const MARGIN_M = 0.01;
 /** The second walk nearly always settles it. No number would when over 100 routes share a start. */

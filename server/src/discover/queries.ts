@@ -14,9 +14,9 @@ export const SUMMARY_COLUMNS = sql`
 /** The routes that a search may return, wherever they are. */
 export interface Candidates {
   db: Database;
-  /** `routes`, or a subquery of that name. */
-  source: Sql;
   filters: Sql;
+  /** The ids of the only routes that `sortAll` need read. */
+  shortlist?: string;
 }
 
 function firstOf(db: Database, keyed: Sql, count: number): Promise<SearchableRoute[]> {
@@ -34,14 +34,14 @@ function firstOf(db: Database, keyed: Sql, count: number): Promise<SearchableRou
  * it misjudges geometric conditions, and would otherwise fetch and sort a whole city.
  */
 export function walk(
-  { db, source, filters }: Candidates,
+  { db, filters }: Candidates,
   areas: readonly Sql[],
   key: Sql,
   count: number,
 ): Promise<SearchableRoute[]> {
   const scans = areas.map(
     (area) => sql`(
-      select *, ${key} as key from ${source} where ${filters} and ${area}
+      select *, ${key} as key from routes where ${filters} and ${area}
       order by key fetch first (select ${sql.lit(count)}) rows with ties)`,
   );
   return firstOf(db, sql.join(scans, sql` union all `), count);
@@ -49,12 +49,15 @@ export function walk(
 
 /** The first `count` routes in `area` by any key. Reads all of them, so the area must be small. */
 export function sortAll(
-  { db, source, filters }: Candidates,
+  { db, filters, shortlist }: Candidates,
   area: Sql,
   key: Sql,
   count: number,
 ): Promise<SearchableRoute[]> {
-  // `offset 0` keeps the planner from walking the whole index in the key's order.
+  // Each `offset 0` keeps the planner from walking the whole search index instead.
+  const source = shortlist
+    ? sql`(select * from routes where id = any(${shortlist}::uuid[]) offset 0) routes`
+    : sql`routes`;
   const all = sql`select *, ${key} as key from ${source} where ${filters} and ${area} offset 0`;
   return firstOf(db, all, count);
 }

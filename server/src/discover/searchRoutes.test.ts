@@ -127,8 +127,14 @@ describe('searchRoutes gives what core defines', () => {
     ['a length too common for a shortlist', { bbox: WORLD, maxKm: 100, sort: 'date' }],
     ['the first of a long list by length', { q: 'l', maxKm: 100, sort: 'distance', order: 'desc' }],
     ['a kind rare enough to list', { bbox: WORLD, minKm: 4, maxKm: 4, terrain: 'hilly' }],
-    ['the newest of a kind few enough to sort', { bbox: WORLD, terrain: 'flat', sort: 'date' }],
-    ['the best of them in the south', { bbox: [-180, -90, 180, -1], minRating: 4, sort: 'rating' }],
+    [
+      'the newest of a kind few enough to sort',
+      { bbox: WORLD, minKm: 0, terrain: 'flat', sort: 'date' },
+    ],
+    [
+      'the best of them in the south',
+      { bbox: [-180, -90, 180, -1], minKm: 0, minRating: 4, sort: 'rating' },
+    ],
     ['the nearest as seen from an empty ocean', { bbox: WORLD, lat: -50, lng: -140 }],
   ])('for %s', async (_name, given) => {
     expect(await expectSameAsCore(given)).toBe(100);

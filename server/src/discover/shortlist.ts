@@ -18,7 +18,8 @@ export const SHORTLIST_SIZES = {
 const LARGE_AREA = 100;
 
 export interface Shortlist {
-  source: Sql;
+  /** As the text of a PostgreSQL array. */
+  ids: string;
   /** Otherwise these are only the first of the routes that start in the area. */
   isComplete: boolean;
 }
@@ -47,9 +48,8 @@ export async function findShortlist(
   db: Database,
   search: RouteSearch,
 ): Promise<Shortlist | undefined> {
-  const { minM, maxM, terrain, minRating, area, sort, order } = search;
-  const isFiltered = (minM ?? maxM ?? terrain ?? minRating) !== undefined;
-  if (!isFiltered || squareDegrees(area) < LARGE_AREA) return undefined;
+  const { minM, maxM, area, sort, order } = search;
+  if ((minM ?? maxM) === undefined || squareDegrees(area) < LARGE_AREA) return undefined;
   const { whole, leading, sorted } = SHORTLIST_SIZES;
   // A walk by rating or date reads a page for each route that it meets; the others read few.
   const most = sql.lit(sort === 'rating' || sort === 'date' ? sorted : whole + 1);
@@ -67,7 +67,5 @@ export async function findShortlist(
           order by ${sortKey(search)}, id limit ${sql.lit(leading)})
       end::text as ids from ${matching}`,
   );
-  if (!found?.ids) return undefined;
-  const source = sql`(select * from routes where id = any(${found.ids}::uuid[]) offset 0) routes`;
-  return { source, isComplete: found.isComplete };
+  return found?.ids ? { ids: found.ids, isComplete: found.isComplete } : undefined;
 }

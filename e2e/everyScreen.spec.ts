@@ -1,14 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
-import { createRequire } from 'node:module';
+import { de, en } from './appModules';
 import { ALTONA, expect, test } from './fixtures';
 import { newAddress, openTab } from './steps/account';
 import { clippedTexts, seriousIssues, shownTexts } from './steps/audit';
 import { routeCards } from './steps/discover';
 import { runCards } from './steps/runs';
-
-const load = createRequire(import.meta.url);
-const { de } = load('../mobile/src/i18n/de') as typeof import('../mobile/src/i18n/de');
-const { en } = load('../mobile/src/i18n/en') as typeof import('../mobile/src/i18n/en');
 
 function stringsOf(entry: unknown): string[] {
   if (typeof entry === 'string') return [entry];

@@ -90,3 +90,12 @@ test('a second tab follows imports and deletions', async ({ page, context }) => 
   await other.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(runCards(page)).toHaveCount(1);
 });
+
+test('a tap beside the Filter Sheet closes it and drops the draft', async ({ page }) => {
+  await openMyRuns(page);
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('switch', { name: 'Loops only' }).click();
+  await page.touchscreen.tap(195, 20);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Remove filter/ })).toHaveCount(0);
+});

@@ -1,12 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { createRequire } from 'node:module';
 import type { Api } from '../../mobile/src/api/createApi';
-
-// Playwright loads the app's workspace as CommonJS, whose named exports `import` can't see.
-const { createApi } = createRequire(import.meta.url)(
-  '../../mobile/src/api/createApi',
-) as typeof import('../../mobile/src/api/createApi');
+import { createApi } from '../appModules';
 
 export function newAddress(): string {
   return `${randomUUID()}@example.org`;

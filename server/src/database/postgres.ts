@@ -1,9 +1,22 @@
+import type { PoolConfig } from 'pg';
 import { Refusal } from '../http/refusal';
 import { migrate } from './migrate';
 import { connect } from './pool';
 import type { Database } from './schema';
 
 const CONNECT_TIMEOUT_MS = 3000;
+
+/** Either side may go silent: we stop waiting, and PostgreSQL stops working and frees our locks. */
+function timeouts(ms: number): PoolConfig {
+  return {
+    query_timeout: ms,
+    // `pg` has options for these, but sends them at connecting, where PgBouncer refuses them.
+    onConnect: (client) =>
+      client.query(
+        `set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = ${ms}`,
+      ),
+  };
+}
 
 /** Migrates the database and connects to it. With a timeout, a slower query counts as an outage. */
 export async function openPostgres(url: string, queryTimeoutMs?: number): Promise<Database> {
@@ -23,9 +36,7 @@ export async function openPostgres(url: string, queryTimeoutMs?: number): Promis
   }
   return connect({
     ...config,
-    // The first stops the server's work; the second, our wait for a server that has gone silent.
-    statement_timeout: queryTimeoutMs,
-    query_timeout: queryTimeoutMs,
+    ...(queryTimeoutMs && timeouts(queryTimeoutMs)),
     // Fewer reconnections keep prepared statements warm.
     idleTimeoutMillis: 300_000,
   });

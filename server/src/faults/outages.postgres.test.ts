@@ -2,8 +2,16 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { openPostgres } from '../database';
-import { anUpload, buildTestServer, createStorage, inconsistencies, refusal } from '../testing';
+import { inTransaction, openPostgres } from '../database';
+import { lockRoute } from '../routes/queries';
+import {
+  anUpload,
+  buildTestServer,
+  createStorage,
+  inconsistencies,
+  refusal,
+  type Answer,
+} from '../testing';
 import { startCluster } from '../testing/cluster';
 import { runServer } from '../testing/processes';
 
@@ -79,4 +87,36 @@ it('stops waiting for a PostgreSQL that has gone silent', async () => {
 
   relay.isSilent = false;
   expect((await runner.get('/me')).status).toBe(200);
+});
+
+it('frees a route that was locked by a process that has gone silent', async () => {
+  const url = Object.values(await createStorage())[0]!;
+  const [frozen, db] = [await openPostgres(url, 2000), await openPostgres(url, 20_000)];
+  onTestFinished(async () => void (await Promise.all([frozen.destroy(), db.destroy()])));
+  const server = await buildTestServer(db, { settings: { LOG_LEVEL: 'silent' } });
+  const { id } = await (await server.signIn()).upload();
+  const runner = await server.signInPro();
+
+  let rating: Answer | undefined;
+  const abandoned = inTransaction(frozen, async (trx) => {
+    await lockRoute(trx, id);
+    rating = await runner.put(`/routes/${id}/rating`, { stars: 4 });
+  });
+
+  await expect(abandoned).rejects.toMatchObject({ code: 'unavailable' });
+  expect(rating).toMatchObject({ status: 200, body: { ratingAvg: 4, ratingCount: 1 } });
+});
+
+it('sets its timeouts in the session, since PgBouncer refuses them at connecting', async () => {
+  const db = await openPostgres(Object.values(await createStorage())[0]!, 20_000);
+  onTestFinished(() => db.destroy());
+
+  const { rows } = await sql`
+    select name, setting, source from pg_settings
+    where name like '%timeout' and source in ('client', 'session') order by name`.execute(db);
+
+  expect(rows).toEqual([
+    { name: 'idle_in_transaction_session_timeout', setting: '20000', source: 'session' },
+    { name: 'statement_timeout', setting: '20000', source: 'session' },
+  ]);
 });

@@ -53,10 +53,21 @@ test('"Other" names no sport, "Biking" does, and a treadmill has no route', asyn
   ).toEqual(['no_gps']);
 });
 
+function courseFile(cues = ''): string {
+  const lapAndTrack = tcxLap(FIRST).replace('</Lap>', '').replace('<Track>', '</Lap><Track>');
+  return tcxFile(`<Course><Name>Lake</Name>${lapAndTrack}${cues}</Course>`);
+}
+
 test('reads a course with its name', async () => {
-  const course = `<Course><Name>Lake</Name>${tcxLap(FIRST).replace('</Lap>', '').replace('<Track>', '</Lap><Track>')}</Course>`;
-  expect((await onlyRunIn(tcxFile(course))).facts).toMatchObject({
-    title: 'Lake',
-    pointCount: 201,
-  });
+  expect((await onlyRunIn(courseFile())).facts).toMatchObject({ title: 'Lake', pointCount: 201 });
+});
+
+test("a course's cues are no part of its line", async () => {
+  const { lat, lng } = FIRST[150]!;
+  const position = `<LatitudeDegrees>${lat}</LatitudeDegrees><LongitudeDegrees>${lng}</LongitudeDegrees>`;
+  const run = await onlyRunIn(
+    courseFile(`<CoursePoint><Name>Left</Name><Position>${position}</Position></CoursePoint>`),
+  );
+  expect(run.points.at(-1)?.lat).toBeCloseTo(FIRST.at(-1)!.lat, 5);
+  expect(run).toEqual(await onlyRunIn(courseFile()));
 });

@@ -39,7 +39,8 @@ export function tcxReader(): XmlReader<Workout[]> {
 
   return {
     open(name, attributes, parent) {
-      if (name === 'Trackpoint') {
+      if (name === 'Trackpoint' || name === 'CoursePoint') {
+        // A course's cue has a position too, which must not move the last point of the track.
         point = { lat: NaN, lng: NaN };
       } else if (name === 'Track') {
         // Each lap opens a track of its own; a further one means that the timer was stopped.

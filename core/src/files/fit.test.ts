@@ -55,6 +55,16 @@ test('stopping the timer makes a pause', async () => {
   expect(points[41]).toMatchObject({ t: START_TIME + 60_000, gap: true });
 });
 
+test('a run that is ended while paused ends where it was paused', async () => {
+  const [pausedAt, endedAt] = [START_TIME + 60_000, START_TIME + 100_000];
+  const { points } = await onlyRunIn(fitFile(legs('running'), { lastStops: [pausedAt, endedAt] }));
+  expect(points).toHaveLength(61);
+  expect(points.at(-1)?.t).toBe(pausedAt);
+
+  const neverPaused = await onlyRunIn(fitFile(legs('running'), { lastStops: [endedAt - 2000] }));
+  expect(neverPaused.points).toHaveLength(101);
+});
+
 test('reads files that are chained into one', async () => {
   const chain = Buffer.concat(legs('running', 'running').map((leg) => fitFile([leg])));
   expect(await verdictsOf(chain)).toEqual(['imported', 'imported']);

@@ -90,6 +90,8 @@ export async function readFit(bytes: Uint8Array): Promise<Workout[]> {
     whole.sport ??= sportOf(decoded.sports?.[0]?.sport ?? course?.sport);
     whole.utcOffsetMin ??= utcOffsetOf(decoded);
   }
+  // The last stop only ends the recording. One just before it is a pause that was never resumed.
+  if (timerEvents.at(-1)?.isStop) timerEvents.pop();
   whole.pauses = pausesBetween(timerEvents);
   return sessions.length > 0 ? splitIntoLegs(whole, sessions) : [whole];
 }

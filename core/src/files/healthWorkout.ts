@@ -123,7 +123,7 @@ export function healthWorkoutReader(): XmlReader<HealthWorkout> {
     },
     result: () => ({
       ...workout,
-      pauses: pausesBetween(timerEvents, Infinity),
+      pauses: pausesBetween(timerEvents),
       runningLegs: isMultisport ? activities.flatMap(asRunningLeg) : [],
     }),
   };

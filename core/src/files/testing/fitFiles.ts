@@ -32,7 +32,7 @@ function degrees(number: number, value: number): FitEncoderField {
 /** Each leg's stated distance is 1% more than its points give. */
 export function fitFile(
   legs: FitLeg[],
-  extra: { pauses?: Pause[]; utcOffsetMin?: number } = {},
+  extra: { pauses?: Pause[]; lastStops?: number[]; utcOffsetMin?: number } = {},
 ): Uint8Array {
   const encoder = new FitEncoder();
   const timer = (ms: number, type: number): FitEncoder =>
@@ -45,6 +45,7 @@ export function fitFile(
     timer(from, 4);
     timer(to, 0);
   }
+  for (const stop of extra.lastStops ?? []) timer(stop, 4);
   for (const { sport, points, ascentM = 0xffff } of legs) {
     for (const { lat, lng, altM = 0, t } of points) {
       const altitude = field(2, 2, FitBaseType.Uint16, (altM + 500) * 5);

@@ -15,7 +15,6 @@ export interface HealthKitWorkout {
   distance: number;
   duration: number;
   start: string;
-  end: string;
   /** False when it was typed in. */
   tracked: boolean;
   metadata: { HKTimeZone?: string; HKIndoorWorkout?: number | boolean };

@@ -7,6 +7,7 @@ import {
   pullToRefresh,
   record,
   returnToApp,
+  storedRuns,
 } from './testing';
 
 import { screen } from '@testing-library/react-native';
@@ -36,6 +37,14 @@ test('asks again when the dialog ended without an answer, since Health then has 
   phone.isDialogFailing = false;
   await tap('Settings');
   await expectImported(['run']);
+});
+
+test('a run that is ended while paused ends where it was paused', async () => {
+  const { points, start, end } = record('run', 1);
+  record('run', 1, { start, pauses: [{ from: points[29]!.t!, to: end }] });
+  await launchWithWatch();
+  await expectImported(['run']);
+  expect(await storedRuns()).toMatchObject([{ pointCount: 30 }]);
 });
 
 test('stops waiting for the rest of a route after two days', async () => {

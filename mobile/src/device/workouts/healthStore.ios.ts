@@ -11,14 +11,14 @@ function timeOf(date: string): number {
   return Date.parse(date.replace(/([+-]\d\d)(\d\d)$/, '$1:$2'));
 }
 
-function pausesOf({ workoutEvents, end }: HealthKitWorkout): Pause[] {
+function pausesOf({ workoutEvents }: HealthKitWorkout): Pause[] {
   const events = workoutEvents
     .filter(({ eventType }) => eventType === 'pause' || eventType === 'resume')
     .map(({ eventType, startDate }) => ({
       isStop: eventType === 'pause',
       time: timeOf(startDate),
     }));
-  return pausesBetween(events, timeOf(end));
+  return pausesBetween(events);
 }
 
 function isOutdoorRun({ activityId, tracked, metadata }: HealthKitWorkout): boolean {

@@ -27,7 +27,8 @@ function describeWorkout({ id, sport, start, end, distanceM, pauses, zone }: Wat
     },
     workoutEvents: [
       event('segment', start),
-      ...pauses.flatMap(({ from, to }) => [event('pause', from), event('resume', to)]),
+      ...pauses.map(({ from }) => event('pause', from)),
+      ...pauses.filter(({ to }) => to < end).map(({ to }) => event('resume', to)),
     ],
   };
 }

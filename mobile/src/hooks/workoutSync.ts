@@ -3,11 +3,18 @@ import { useEffect, useRef } from 'react';
 import { create } from 'zustand';
 import { workoutSource } from '../device/workouts';
 import { useSampleAccess } from '../device/workouts/sampleWorkouts';
-import { waitingFor, WorkoutImport, type ImportProgress } from '../device/workouts/workoutImport';
+import {
+  waitingFor,
+  WorkoutImport,
+  type ImportOptions,
+  type ImportProgress,
+} from '../device/workouts/workoutImport';
 import type { WorkoutAccess, WorkoutSource } from '../device/workouts/workoutSource';
 import { useWorkoutLedger } from '../stores/workoutLedger';
 import { queryClient } from './queryClient';
 import { addRun, libraryQuery } from './runLibrary';
+
+type SyncOptions = Pick<ImportOptions, 'isThorough' | 'askedFor'>;
 
 interface SyncState {
   progress: ImportProgress | null;
@@ -28,7 +35,7 @@ async function storedWorkoutIds(): Promise<Set<string>> {
   return new Set(runs.flatMap((run) => (run.source === 'recorded' && run.healthWorkoutId) || []));
 }
 
-async function importWorkouts(source: WorkoutSource, isThorough: boolean): Promise<number> {
+async function importWorkouts(source: WorkoutSource, options: SyncOptions): Promise<number> {
   const ledger = useWorkoutLedger.getState();
   if (ledger.access === 'unasked') return 0;
   const access = await source.checkAccess();
@@ -39,7 +46,7 @@ async function importWorkouts(source: WorkoutSource, isThorough: boolean): Promi
   const storedIds = await storedWorkoutIds();
   if (storedIds.size < ledger.storedCount) await useWorkoutLedger.save({ cursor: null });
   const onProgress = (progress: ImportProgress): void => useSyncState.setState({ progress });
-  const pass = new WorkoutImport({ source, storedIds, addRun, onProgress, isThorough });
+  const pass = new WorkoutImport({ source, storedIds, addRun, onProgress, ...options });
   const failedCount = await pass.run();
   await useWorkoutLedger.save({ storedCount: (await storedWorkoutIds()).size });
   return failedCount;
@@ -48,11 +55,11 @@ async function importWorkouts(source: WorkoutSource, isThorough: boolean): Promi
 let lastSync = Promise.resolve();
 
 /** Waits its turn, and never rejects: what went wrong is in `useSyncState`. */
-function syncWorkouts(options: { isThorough: boolean }): Promise<void> {
+function syncWorkouts(options: SyncOptions): Promise<void> {
   lastSync = lastSync.then(async () => {
     if (!workoutSource) return;
     try {
-      const failedCount = await importWorkouts(workoutSource, options.isThorough);
+      const failedCount = await importWorkouts(workoutSource, options);
       useSyncState.setState({ progress: null, failedCount, error: null });
     } catch (error) {
       useSyncState.setState({ progress: null, failedCount: 0, error });
@@ -141,7 +148,7 @@ export function useRouteConsent(): UseMutationResult<void, Error, void> {
         lastAskedStart.current = next.startedAt;
         await workoutSource?.requestRoute?.(next);
       }
-      await syncWorkouts({ isThorough: false });
+      await syncWorkouts({ isThorough: false, askedFor: next });
     },
   });
 }

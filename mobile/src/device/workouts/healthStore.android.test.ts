@@ -109,6 +109,20 @@ test('opens one consent dialog for each tap, past a declined route, and none by 
   expect(phone.routeDialogCount).toBe(3);
 });
 
+test('takes in the route that was allowed, however many were declined before it', async () => {
+  recordDaily(12);
+  phone.areRoutesAllowed = false;
+  await launchWithWatch();
+  for (let asked = 1; asked <= 11; asked++) {
+    phone.routeDialog = asked <= 10 ? 'decline' : 'once';
+    await screen.findByRole('button', { name: 'Allow', busy: false });
+    await tap('Allow');
+    await pullToRefresh();
+  }
+  expect(phone.routeDialogCount).toBe(11);
+  await expectImported(['run-11']);
+});
+
 test('takes in a route that was replaced, but asks no consent for a stored run', async () => {
   const { points } = record('run', 20);
   await launchWithWatch();

@@ -26,6 +26,8 @@ export interface ImportOptions {
   onProgress: (progress: ImportProgress) => void;
   /** The user asked for it: try every waiting workout, and report old failures again. */
   isThorough: boolean;
+  /** The user has just been asked for its route, so it is read however many others are refused. */
+  askedFor?: Workout;
 }
 
 function newestFirst(workouts: Workout[]): Workout[] {
@@ -75,8 +77,10 @@ export class WorkoutImport {
 
   /** Resolves with the number of unreadable workouts to report. A full device ends the pass. */
   async run(): Promise<number> {
+    const { source, askedFor } = this.options;
     const { cursor, waiting } = useWorkoutLedger.getState();
-    for await (const batch of this.options.source.list(cursor)) await this.importBatch(batch);
+    for await (const batch of source.list(cursor)) await this.importBatch(batch);
+    if (askedFor) await this.retry([askedFor], 'consent_needed');
     for (const workout of waitingFor('partial_route', waiting)) {
       if (!this.tried.has(workout.healthWorkoutId)) await this.updateRoute(workout);
     }

@@ -15,18 +15,18 @@ function file(name: string, content: string | Uint8Array): string {
   return join(folder, name);
 }
 
+function jsonLines(output: string): { file: string; status: string }[] {
+  return output
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => JSON.parse(line));
+}
+
 function inspect(...words: string[]) {
   const { status, stdout, stderr } = spawnSync('npm', ['run', '-s', 'inspect', '--', ...words], {
     encoding: 'utf8',
   });
-  return {
-    status,
-    stderr,
-    lines: stdout
-      .split('\n')
-      .filter(Boolean)
-      .map((line) => JSON.parse(line)),
-  };
+  return { status, stderr, lines: jsonLines(stdout) };
 }
 
 const run = file('Morning Run.GPX', gpxOf(straightRun(1000)));
@@ -65,26 +65,40 @@ test('--share adds the upload or why there is none; an unreadable file exits 1 a
   ]);
 });
 
-test('files whose sizes and counts are corrupted are answered within 300 MB', () => {
+test('files that are cut short or state wrong sizes are refused within a minute and 300 MB', () => {
   const points = straightRun(100);
   const gpx = strToU8(gpxOf(points));
   const sound = [fitFile([{ sport: 'running', points }]), gzipSync(gpx), zipSync({ 'a.gpx': gpx })];
-  // Each format states them in its first or last bytes.
+  // Each format states its sizes and counts in its first or last bytes.
   const files = sound.flatMap((bytes, format) =>
     Array.from({ length: 160 }, (_, step) => {
       const at = step < 80 ? step : bytes.length - 164 + step;
-      const corrupt = bytes.with(at + 3, 0x7f).fill(0xff, at, at + 3);
-      return file(`corrupt-${format}-${step}`, corrupt);
-    }),
+      return [
+        file(`corrupt-${format}-${step}`, bytes.with(at + 3, 0x7f).fill(0xff, at, at + 3)),
+        file(`cut-${format}-${step}`, bytes.subarray(0, at)),
+      ];
+    }).flat(),
   );
   const tellPeak = 'process.on("exit", () => console.error(process.resourceUsage().maxRSS))';
   const node = ['--import=tsx', `--import=data:text/javascript,${tellPeak}`];
   const { status, stdout, stderr } = spawnSync('node', [...node, 'scripts/inspect.ts', ...files], {
     encoding: 'utf8',
+    // The test's own timeout can't end a call that blocks.
+    timeout: 60_000,
   });
   expect(status).toBe(1);
-  expect(stdout.trim().split('\n')).toHaveLength(files.length);
-  expect(Number(stderr) / 1024).toBeLessThan(300);
+  expect(Number.parseInt(stderr) / 1024).toBeLessThan(300);
+  const lines = jsonLines(stdout);
+  expect(lines).toHaveLength(files.length);
+  for (const line of lines) {
+    // Some bytes mean nothing to the run, such as a zip's dates.
+    const isHarmless = line.status === 'imported' && line.file.includes('/corrupt-');
+    expect(line).toMatchObject(
+      isHarmless
+        ? { pointCount: 101, durationSec: 100 }
+        : { message: expect.stringMatching(/damaged|not a GPX|larger than|password|no recording/) },
+    );
+  }
 });
 
 test('explains its use when no file is named', () => {

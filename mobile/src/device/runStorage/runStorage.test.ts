@@ -111,14 +111,17 @@ describe.each(PLATFORMS)('runs in $name', ({ open, reset, fill, ...platform }) =
       runs: [first.run],
       damagedIds: [second.run.id],
     });
+    expect(await storage.readPoints(first.run.id)).toEqual(first.points);
   });
 
-  test('one flipped bit in the points is reported, never drawn', async () => {
+  test('one flipped bit in the points is reported, never drawn, and the others open', async () => {
+    await storage.write(second.run, second.points);
     const database = await open();
     const packed = (await database.readPoints(first.run.id))!;
     packed[100]! ^= 1;
     await database.write({ id: first.run.id, json: JSON.stringify(first.run) }, packed);
     await expect(storage.readPoints(first.run.id)).rejects.toMatchObject({ code: 'run_damaged' });
+    expect(await storage.readPoints(second.run.id)).toEqual(second.points);
   });
 
   test("a later release's database is refused, not shown as empty", async () => {

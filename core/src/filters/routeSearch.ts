@@ -1,6 +1,6 @@
 import { NEARBY_RADIUS_KM, type Order, type RouteQuery, type Sort } from '../contract';
 import { bboxCentre, type Bbox, type LatLng } from '../geo';
-import { foldedWords } from '../text';
+import { soughtWords } from '../text';
 import { unitsToMetres } from '../units';
 import type { CourseFilters } from './matching';
 import { orderOf } from './ordering';
@@ -42,7 +42,7 @@ export function resolveSearch(query: RouteQuery): RouteSearch {
     minRating: query.minRating,
     terrain: query.terrain,
     loopOnly: query.loop ?? false,
-    words: q === undefined ? undefined : foldedWords(q),
+    words: q === undefined ? undefined : soughtWords(q),
     sort,
     order: orderOf(sort, query.order),
   };

@@ -12,6 +12,8 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const APOSTROPHE = /['’‘`´ʻʼ]/g;
+const POSSESSIVE = new RegExp(`(\\S)${APOSTROPHE.source}s(?!\\p{L})`, 'giu');
 
 /** A text's words without case, accents or punctuation: the form in which searches compare them. */
 export function foldedWords(text: string): string[] {
@@ -28,7 +30,16 @@ export function spellOutUmlauts(text: string): string {
   return text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
 }
 
-/** Every word by which a text is found: "München" by "munchen" and by "muenchen". */
+export function dropApostrophes(text: string): string {
+  return text.replace(APOSTROPHE, '');
+}
+
+/** Every word by which a text is found: "München" also by "muenchen", "Regent's" by "regents". */
 export function findableWords(text: string): string[] {
-  return [...new Set([...foldedWords(text), ...foldedWords(spellOutUmlauts(text))])];
+  return [...new Set([text, spellOutUmlauts(text), dropApostrophes(text)].flatMap(foldedWords))];
+}
+
+/** The beginnings that a typed text looks for. "Regent's" gives "regent", to find "Regents" too. */
+export function soughtWords(text: string): string[] {
+  return foldedWords(text.replace(POSSESSIVE, '$1 '));
 }

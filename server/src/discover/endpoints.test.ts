@@ -69,6 +69,26 @@ describe('GET /routes', () => {
     expect(await search(longest)).toEqual(['🏃🏃🏃']);
   });
 
+  it('finds a name whether or not its author and the searcher typed the apostrophe', async () => {
+    const runner = await server.signIn();
+    const [park, canal, lake] = ['Regent’s Park', 'Regents Canal', "Lac d'Annecy"];
+    for (const title of [park, canal, lake, "O'Sullivan Trail"]) await runner.upload({ title });
+
+    for (const [q, expected] of [
+      ['regents park', [park]],
+      ["REGENT'S canal", [canal]],
+      ['regent’s', [canal, park]],
+      ['annecy', [lake]],
+      ['d’annecy', [lake]],
+      ["o'sullivan", ["O'Sullivan Trail"]],
+      ['osullivan', ["O'Sullivan Trail"]],
+      ["regent's lake", []],
+    ] as const) {
+      const found = await titles(runner, new URLSearchParams({ q }).toString());
+      expect(found.sort(), q).toEqual(expected);
+    }
+  });
+
   it('is locked without an upload or Pro', async () => {
     const runner = await server.signIn();
     expect(await runner.get(`/routes?${NEARBY}`)).toMatchObject(refusal(403, 'discover_locked'));

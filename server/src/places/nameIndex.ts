@@ -1,10 +1,10 @@
-import { foldedWords } from '@running-routes/core/text';
+import { dropApostrophes, foldedWords } from '@running-routes/core/text';
 import { ROLES, type IndexColumns, type Role } from './dataFile';
 import { Lines } from './lines';
 
 /** The words of a name as the index compares them: "St. John's" is "st johns". */
 export function keyWords(name: string): string[] {
-  return foldedWords(name.replace(/['’‘`´ʻʼ]/g, ''));
+  return foldedWords(dropApostrophes(name));
 }
 
 /** `isWhole` says that the key is all of the text, and does not just begin with it. */

@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { fromNow, NOW } from '../database';
 import { forgetExpired } from '../housekeeping';
 import { buildTestServer, refusal, useTestServer } from '../testing';
@@ -118,6 +120,16 @@ describe('limits', () => {
     );
     expect((await proxied.nobody.post('/auth/code', { email })).status).toBe(429);
   });
+
+  it('take a connection that was reset, and so has no address', async () => {
+    const { app, nobody } = await buildTestServer(server.db);
+    app.addHook('onRequest', async ({ socket }) => {
+      Object.assign(socket, { remoteAddress: undefined });
+    });
+
+    expect((await nobody.post('/auth/code', { email })).status).toBe(204);
+    expect(await nobody.post('/auth/verify', { email, code: '000000' })).toMatchObject(WRONG_CODE);
+  });
 });
 
 describe('a session', () => {
@@ -220,6 +232,17 @@ describe('by SMTP', () => {
     expect((await nobody.post('/auth/code', { email })).status).toBe(204);
     expect((await verify(mailbox.lastCode())).status).toBe(200);
   });
+
+  it('answers 503 before the app gives up when the mail server stays silent', async () => {
+    const silent = createServer().listen(0, '127.0.0.1');
+    onTestFinished(() => void silent.close());
+    await once(silent, 'listening');
+    const SMTP_URL = `smtp://127.0.0.1:${(silent.address() as AddressInfo).port}`;
+    const sendCode = codeSender({ ...server.settings, SMTP_URL });
+    const { nobody } = await buildTestServer(server.db, { settings: server.settings, sendCode });
+
+    expect(await nobody.post('/auth/code', { email })).toMatchObject(refusal(503, 'unavailable'));
+  }, 15_000);
 
   it('blames the address, not the server, when there is no such mailbox', async () => {
     const { nobody } = await withMailbox();

@@ -22,7 +22,8 @@ import { accountFor, readUser } from './users';
 
 /** One IPv6 customer has a whole /64 to send from. */
 function networkOf(request: FastifyRequest): string {
-  return normalizeIP(request.ip, 64);
+  // Despite its type, a connection that was reset has no address.
+  return normalizeIP(request.ip ?? '', 64);
 }
 
 /** Clients list their languages by preference, so the first of ours wins. */

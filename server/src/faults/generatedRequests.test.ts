@@ -27,7 +27,7 @@ const text = fc.oneof(
 const value = fc.oneof(text, fc.constantFrom(...ODD_NUMBERS, undefined), fc.jsonValue());
 
 /** The valid input with one part, at any depth, swapped for something else. */
-function damaged(valid: unknown, replacement: fc.Arbitrary<unknown>): fc.Arbitrary<any> {
+function damaged(valid: unknown, replacement: fc.Arbitrary<unknown>): fc.Arbitrary<unknown> {
   if (typeof valid !== 'object' || valid === null) return replacement;
   const onePart = fc
     .constantFrom(...Object.entries(valid))
@@ -59,7 +59,7 @@ it.each(withInput)('%s answers damaged requests without failing', async (endpoin
 
   await fc.assert(
     fc.asyncProperty(requests, async ({ id, ...input }) => {
-      const { status, body } = await caller.send(...requestTo(endpoint, id, input));
+      const { status, body } = await caller.send(...requestTo(endpoint, id, input as Input));
       expect(status).toBeLessThan(500);
       expect(status).not.toBe(401);
       if (status < 400) return;

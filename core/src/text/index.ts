@@ -34,9 +34,24 @@ export function dropApostrophes(text: string): string {
   return text.replace(APOSTROPHE, '');
 }
 
-/** Every word by which a text is found: "München" also by "muenchen", "Regent's" by "regents". */
+/** "Alster-Runde" as "AlsterRunde". */
+function joinHyphenated(text: string): string {
+  return text.replace(/-(?=\p{L})/gu, '');
+}
+
+/** "10K" as "10km km", so that each word of "10k", "10km" and "10 km" begins one of its own. */
+function spellOutLengths(text: string): string {
+  return text
+    .replace(/(\d)[\s-]?km?(?!\p{L})/giu, '$1km km')
+    .replace(/(\d)[\s-]?mi(les?)?(?!\p{L})/giu, '$1miles miles');
+}
+
+const OTHER_SPELLINGS = [spellOutUmlauts, dropApostrophes, joinHyphenated, spellOutLengths];
+
+/** Every word by which a text is found, in any of the ways in which people type it. */
 export function findableWords(text: string): string[] {
-  return [...new Set([text, spellOutUmlauts(text), dropApostrophes(text)].flatMap(foldedWords))];
+  const spellings = [text, ...OTHER_SPELLINGS.map((respell) => respell(text))];
+  return [...new Set(spellings.flatMap(foldedWords))];
 }
 
 /** The beginnings that a typed text looks for. "Regent's" gives "regent", to find "Regents" too. */

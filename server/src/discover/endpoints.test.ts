@@ -69,6 +69,24 @@ describe('GET /routes', () => {
     expect(await search(longest)).toEqual(['🏃🏃🏃']);
   });
 
+  it('finds a length or a hyphenated name however its author and the searcher typed it', async () => {
+    const runner = await server.signIn();
+    const kilometres = ['Alster-Runde 17 km', 'Canal 17K', 'Park 17km', 'Wald-17-km-Lauf'];
+    const miles = ['Beach 17mi', 'Hill 17 miles'];
+    for (const title of [...kilometres, ...miles, '17 Kirchen']) await runner.upload({ title });
+
+    for (const [spellings, expected] of [
+      [['17k', '17km', '17 KM'], kilometres],
+      [['17mi', '17 mile', '17 miles'], miles],
+      [['alsterrunde', 'alster runde', 'Alster-Runde'], ['Alster-Runde 17 km']],
+    ] as const) {
+      for (const q of spellings) {
+        const found = await titles(runner, new URLSearchParams({ q }).toString());
+        expect(found.sort(), q).toEqual(expected);
+      }
+    }
+  });
+
   it('finds a name whether or not its author and the searcher typed the apostrophe', async () => {
     const runner = await server.signIn();
     const [park, canal, lake] = ['Regent’s Park', 'Regents Canal', "Lac d'Annecy"];

@@ -3,6 +3,8 @@ import { refusedAs, type ErrorCode } from './errors';
 
 /** Control characters other than tabs and line breaks, and halves of a surrogate pair. */
 const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+/** Zero-width spaces and their kin, which alone would give a blank title or name. */
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** Text that a user typed: trimmed, and counted in characters rather than UTF-16 units. */
@@ -12,10 +14,7 @@ export function typedText(min: number, max: number, wrongLength?: ErrorCode): z.
     .trim()
     .refine((text) => !UNSTORABLE.test(text), refusedAs('invalid_text'))
     .refine(
-      (text) => {
-        const { length } = [...text];
-        return length >= min && length <= max;
-      },
+      (text) => [...text.replace(INVISIBLE, '').trim()].length >= min && [...text].length <= max,
       wrongLength ? refusedAs(wrongLength) : `must be ${min} to ${max} characters`,
     );
 }

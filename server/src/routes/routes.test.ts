@@ -47,6 +47,7 @@ describe('uploading', () => {
     ['route_too_short', { lengthM: 300 }],
     ['route_too_long', { lengthM: 101_000 }],
     ['title_length', { title: 'ab' }],
+    ['title_length', { title: '\u200b   \u2060\u3164' }],
     ['description_length', { description: 'x'.repeat(501) }],
     ['invalid_text', { title: 'River\0loop' }],
     ['too_few_points', { points: [HAMBURG, { ...HAMBURG, lat: 53.6 }] }],

@@ -26,6 +26,7 @@ const settings: AppSettings = {
   apiUrl: API_URL?.replace(/\/+$/, '') ?? '',
   localMode: LOCAL_MODE === 'on',
   supportEmail: SUPPORT_EMAIL,
+  privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
   sentryDsn: SENTRY_DSN,
   hasAndroidMapKey: !!GOOGLE_MAPS_API_KEY,
   mapStyleUrl: process.env.MAP_STYLE_URL,

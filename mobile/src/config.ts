@@ -8,6 +8,7 @@ export interface AppSettings {
   /** Turns on the stand-ins: fixed runs and test purchases. */
   localMode: boolean;
   supportEmail?: string;
+  privacyPolicyUrl?: string;
   /** Crash reports are off without one. */
   sentryDsn?: string;
   /** Without a Google Maps key, Android shows routes on a plain ground. */

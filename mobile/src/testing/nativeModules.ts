@@ -52,7 +52,12 @@ jest.mock('expo-constants', () => ({
   default: {
     expoConfig: {
       scheme: 'runningroutes',
-      extra: { localMode: true, hasAndroidMapKey: true, supportEmail: 'help@example.org' },
+      extra: {
+        localMode: true,
+        hasAndroidMapKey: true,
+        supportEmail: 'help@example.org',
+        privacyPolicyUrl: 'https://example.org/privacy',
+      },
     },
   },
 }));

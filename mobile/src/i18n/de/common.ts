@@ -15,6 +15,7 @@ export const common: Catalogue['common'] = {
   offline: 'Du bist offline',
   sample: 'Beispiel',
   advertisement: 'Werbung',
+  privacyPolicy: 'Datenschutz',
   distance: 'Distanz',
   elevationGain: 'Anstieg',
   loop: 'Rundkurs',

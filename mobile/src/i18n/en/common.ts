@@ -13,6 +13,7 @@ export const common = {
   offline: "You're offline",
   sample: 'Sample',
   advertisement: 'Advertisement',
+  privacyPolicy: 'Privacy policy',
   distance: 'Distance',
   elevationGain: 'Elevation gain',
   loop: 'Loop',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink';
 import { Button, ButtonPair, Footer, Icon, Notice, Panel, Point, Text } from '../../components/ui';
 import { config } from '../../config';
 import { useAccessRequest, useSampleRefusal } from '../../hooks/workoutSync';
@@ -30,6 +31,7 @@ export function HealthPermissionScreen(): ReactElement {
           <Point icon="cloud-upload-outline">{text.promises.sharing}</Point>
         </Panel>
         {config.localMode && <Notice icon="flask-outline" message={text.samples} />}
+        <PrivacyPolicyLink />
       </ScrollView>
       <Footer>
         {config.localMode ? (

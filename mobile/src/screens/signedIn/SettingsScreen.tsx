@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink';
 import { AboutRows } from '../../components/settings/AboutRows';
 import { LeavingRows } from '../../components/settings/LeavingRows';
 import { PreferenceRows } from '../../components/settings/PreferenceRows';
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
         <RouteRows />
         <AboutRows />
         <LeavingRows />
+        <PrivacyPolicyLink />
       </ScrollView>
     </>
   );

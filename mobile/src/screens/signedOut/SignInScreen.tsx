@@ -2,6 +2,7 @@ import { LANGUAGES } from '@running-routes/core/contract';
 import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink';
 import { CodeForm } from '../../components/signIn/CodeForm';
 import { EmailForm } from '../../components/signIn/EmailForm';
 import { Welcome } from '../../components/signIn/Welcome';
@@ -39,6 +40,7 @@ export function SignInScreen(): ReactElement {
                 onCodeSent={(sentTo) => setStep({ email: sentTo, codeSent: true })}
               />
             )}
+            <PrivacyPolicyLink />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -39,6 +39,11 @@ function Drawing(props: MapProps & { size: Size }): ReactElement {
           />
         ))}
       </Svg>
+      <ScaleBar
+        view={viewOf(frame, open)}
+        width={size.width}
+        bottom={props.footing ?? cover.bottom}
+      />
       {pins.map((pin) => {
         const [left, top] = place(pin.position);
         return (
@@ -47,11 +52,6 @@ function Drawing(props: MapProps & { size: Size }): ReactElement {
           </View>
         );
       })}
-      <ScaleBar
-        view={viewOf(frame, open)}
-        width={size.width}
-        bottom={props.footing ?? cover.bottom}
-      />
     </>
   );
 }

@@ -15,8 +15,8 @@ interface Props extends MapProps {
 }
 
 const MOVE_MS = 600;
-/** `isolation` keeps the pins' z-index from lifting them over the rest of the screen. */
-const FILL = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
+const FILL = { position: 'absolute', inset: 0 } as const;
+const ABOVE_THE_SCALE = 1;
 
 /** MapLibre, which draws the operator's style or, without one, a plain map of our own. */
 export function BrowserMap(props: Props): ReactElement {
@@ -84,7 +84,10 @@ export function BrowserMap(props: Props): ReactElement {
   return (
     <>
       <div ref={container} style={FILL} />
-      {map && pins.map((pin, at) => <BrowserPin key={pin.id} map={map} pin={pin} zIndex={at} />)}
+      {map &&
+        pins.map((pin, at) => (
+          <BrowserPin key={pin.id} map={map} pin={pin} zIndex={ABOVE_THE_SCALE + at} />
+        ))}
       {map?.getSource('land') && view && <Ground map={map} view={view} />}
       {view && <ScaleBar view={view} width={size.width} bottom={footing} />}
     </>

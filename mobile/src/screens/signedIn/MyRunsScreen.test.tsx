@@ -132,6 +132,9 @@ test('a corrupt run is named, the others open, and the watch brings it back', as
   await restartApp('runs');
   await screen.findByText("1 stored run is damaged and can't be shown.");
   expect(screen.getByText('4 runs')).toBeOnTheScreen();
+  await tap(/^5\.24 km/);
+  expect(await screen.findByText(/^Lowest 12\sm/)).toBeOnTheScreen();
+  await tap('Back');
 
   reading.mockRestore();
   await tap('Remove');

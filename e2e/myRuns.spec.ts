@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { openTab } from './steps/account';
 import { gpxRun, importFiles, openMyRuns, readSummary, runCards, starOf } from './steps/runs';
 
 test('acceptance 1: watch runs are listed with distance and route preview', async ({ page }) => {
@@ -52,7 +53,9 @@ test('a run is hidden with undo, and comes back from Hidden runs', async ({ page
   await expect(runCards(page)).toHaveCount(5);
 });
 
-test('the list keeps its place through Back, and starts over for a new order', async ({ page }) => {
+test('the list keeps its place through Back, and starts over for a new order or its tab', async ({
+  page,
+}) => {
   await openMyRuns(page, { watchRuns: false });
   const files = Array.from({ length: 60 }, (_, seed) => gpxRun(seed, 1000 + 20 * seed));
   await readSummary(await importFiles(page, files));
@@ -74,6 +77,11 @@ test('the list keeps its place through Back, and starts over for a new order', a
   await page.getByRole('button', { name: 'Filters' }).click();
   await page.getByLabel('Sort by', { exact: true }).selectOption({ label: 'Oldest' });
   await page.getByRole('button', { name: 'Apply (60)' }).click();
+  await expect(runCards(page, 'Sun 3 May')).toBeInViewport();
+
+  await page.getByTestId('run-list').evaluate((list) => (list.scrollTop = 3000));
+  await expect(runCards(page, 'Sun 3 May')).toHaveCount(0);
+  await openTab(page, 'My Runs');
   await expect(runCards(page, 'Sun 3 May')).toBeInViewport();
 });
 

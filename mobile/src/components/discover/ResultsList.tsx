@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { RouteSummary } from '@running-routes/core/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -56,6 +57,7 @@ interface Props extends RouteActions {
 export function ResultsList(props: Props): ReactElement {
   const { found, routes, selectedId, onWiden, ref, ...actions } = props;
   const list = useRef<FlashListRef<RouteSummary>>(null);
+  useScrollToTop(list);
   useImperativeHandle(ref, () => ({
     scrollToRoute(routeId) {
       const index = routes.findIndex(({ id }) => id === routeId);

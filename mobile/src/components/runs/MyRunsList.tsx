@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
@@ -40,6 +41,7 @@ export const MyRunsList = memo(function MyRunsList({ source, runs }: Props): Rea
   const { mutate: refresh, isPending } = useMutation({ mutationFn: refreshWorkouts });
   const list = useRef<FlashListRef<Run>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [filters, source]);
+  useScrollToTop(list);
 
   const header = (
     <View style={styles.header}>

@@ -38,6 +38,7 @@ export const mapColours = {
   grid: '#94a3b81a',
   cityName: '#cbd5e1',
   placeName: '#94a3b8',
+  scaleGround: '#131c2e99',
   hiddenArea: '#cbd5e133',
   route: '#a78bfa',
   /** The other routes, while one is selected. */

@@ -37,13 +37,13 @@ export function ScaleBar({ view, width, bottom }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Its own ground, since a place's name may lie under it.
+  // Its ground mutes a place's name that lies under it, and lets a route show through.
   scale: {
     position: 'absolute',
     left: space.gutter,
     padding: space.xs,
     borderRadius: radius.sm,
-    backgroundColor: mapColours.land,
+    backgroundColor: mapColours.scaleGround,
     pointerEvents: 'none',
   },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colours.mutedText },
